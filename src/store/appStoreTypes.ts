@@ -1,0 +1,67 @@
+import type { StoreApi } from "zustand/vanilla";
+
+import type { Entitlement } from "../domain/entitlement/entitlementSchema";
+import type { Preferences } from "../domain/preferences/preferencesSchema";
+import type { Operation, Reading, Session, Study, WorkElement } from "../domain/study/studySchemas";
+import type { StudyTree } from "../domain/study/studyTree";
+
+export type StudyFields = Omit<Study, "id" | "createdAt" | "updatedAt">;
+export type OperationFields = Omit<Operation, "id" | "studyId" | "order">;
+export type ElementFields = Omit<WorkElement, "id" | "operationId" | "order">;
+
+export interface ReadingChanges {
+  /** Readings to insert, or to replace by id. A replacement may have another `elementId`. */
+  savedReadings?: readonly Reading[];
+  deletedReadings?: readonly Reading[];
+}
+
+export interface AppState {
+  loadStatus: "loading" | "ready" | "unreadable" | "newerFormat";
+  /** True from a failed flush until a flush succeeds. */
+  hasWriteFailure: boolean;
+  /** True while an invalid record or an unreadable page is stored. */
+  hasDamagedData: boolean;
+  studyTreesById: ReadonlyMap<string, StudyTree>;
+  preferences: Preferences;
+  entitlement: Entitlement;
+}
+
+/** An action updates the state synchronously and schedules the write. `waitForFlush` reports its outcome. */
+export interface AppActions {
+  loadStoredData(): Promise<void>;
+  /** Resolves to true when every change so far is written, or to false when the write failed. */
+  waitForFlush(): Promise<boolean>;
+
+  createStudy(fields: StudyFields): Study;
+  /** Deletes the previous photo file when `photoUri` changes. */
+  updateStudy(studyId: string, fields: StudyFields): void;
+  duplicateStudy(
+    studyId: string,
+    options: { title: string; includesReadings: boolean },
+  ): Promise<Study>;
+  deleteStudy(studyId: string): Promise<void>;
+
+  addOperation(studyId: string, name: string): Operation;
+  updateOperation(studyId: string, operationId: string, fields: Partial<OperationFields>): void;
+  moveOperation(studyId: string, operationId: string, targetIndex: number): void;
+  deleteOperation(studyId: string, operationId: string): void;
+
+  addElement(studyId: string, operationId: string, fields: ElementFields): WorkElement;
+  updateElement(studyId: string, elementId: string, fields: ElementFields): void;
+  moveElement(studyId: string, elementId: string, targetIndex: number): void;
+  deleteElement(studyId: string, elementId: string): void;
+
+  /** Inserts the session, or replaces it by id. */
+  saveSession(studyId: string, session: Session): void;
+  /** Deletes the session and its readings. */
+  deleteSession(studyId: string, sessionId: string): void;
+  /** Each reading's session must be saved first. */
+  changeReadings(studyId: string, changes: ReadingChanges): void;
+
+  updatePreferences(preferences: Partial<Preferences>): void;
+  saveEntitlement(entitlement: Entitlement): void;
+}
+
+export interface AppStore extends StoreApi<AppState> {
+  actions: AppActions;
+}
