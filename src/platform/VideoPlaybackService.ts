@@ -1,0 +1,45 @@
+import type { ComponentType } from "react";
+
+export type VideoPlayerStatus = "idle" | "loading" | "readyToPlay" | "error";
+
+export interface VideoMetadata {
+  /** 0 until the video has loaded. */
+  durationMs: number;
+  frameRate: number | null;
+  /** False when the device has no decoder for the video track. */
+  isSupported: boolean;
+}
+
+export type VideoPlayerEvent =
+  /** Android reports `loading` during a seek and `idle` at the end of the video. */
+  | { type: "statusChange"; status: VideoPlayerStatus }
+  /** On iOS this can follow `readyToPlay`, and the frame rate is unknown until it does. */
+  | { type: "sourceLoad" }
+  /** Android reports `isPlaying: false` while a seek buffers. */
+  | { type: "playingChange"; isPlaying: boolean }
+  | { type: "timeUpdate"; positionMs: number }
+  | { type: "playToEnd" };
+
+/** One video's player. It exposes the platform's behavior as is; `PlaybackController` corrects it. */
+export interface VideoPlayer {
+  /** Draws the video, letterboxed, over the whole of its parent. */
+  Surface: ComponentType;
+  /** A rejection leaves the status at `loading`. */
+  loadVideo(uri: string): Promise<void>;
+  getMetadata(): VideoMetadata;
+  /** Blocks on Android's main thread. During a seek, iOS can return the previous position. */
+  getPositionMs(): number;
+  seekTo(positionMs: number): void;
+  play(): void;
+  pause(): void;
+  /** On iOS this starts a paused video. */
+  setPlaybackRate(playbackRate: number): void;
+  setMuted(isMuted: boolean): void;
+  /** The listener stays registered until `release`. */
+  addListener(listener: (event: VideoPlayerEvent) => void): void;
+  release(): void;
+}
+
+export interface VideoPlaybackService {
+  createPlayer(): VideoPlayer;
+}
