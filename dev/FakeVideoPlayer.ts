@@ -1,4 +1,4 @@
-import { useEffect } from "react";
+import { createElement, type ReactElement, useEffect } from "react";
 
 import type {
   VideoMetadata,
@@ -34,9 +34,7 @@ export class FakeVideoPlayer implements VideoPlayer {
 
   constructor(private readonly videoFile: FakeVideoFile) {}
 
-  readonly Surface = createSurface(() => {
-    this.surfaceMountCount += 1;
-  });
+  readonly surface: ReactElement = createElement(FakeSurface, { player: this });
 
   async loadVideo(): Promise<void> {
     this.setStatus("loading");
@@ -141,9 +139,9 @@ export class FakeVideoPlayer implements VideoPlayer {
   }
 }
 
-function createSurface(onMount: () => void): () => null {
-  return function FakeSurface() {
-    useEffect(onMount, []);
-    return null;
-  };
+function FakeSurface({ player }: { player: FakeVideoPlayer }): null {
+  useEffect(() => {
+    player.surfaceMountCount += 1;
+  }, [player]);
+  return null;
 }

@@ -1,4 +1,4 @@
-import type { ComponentType } from "react";
+import type { ReactElement } from "react";
 
 export type VideoPlayerStatus = "idle" | "loading" | "readyToPlay" | "error";
 
@@ -23,7 +23,7 @@ export type VideoPlayerEvent =
 /** One video's player. It exposes the platform's behavior as is; `PlaybackController` corrects it. */
 export interface VideoPlayer {
   /** Draws the video, letterboxed, over the whole of its parent. */
-  Surface: ComponentType;
+  surface: ReactElement;
   /** A rejection leaves the status at `loading`. */
   loadVideo(uri: string): Promise<void>;
   getMetadata(): VideoMetadata;

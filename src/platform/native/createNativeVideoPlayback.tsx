@@ -1,5 +1,4 @@
 import { createVideoPlayer, VideoView } from "expo-video";
-import type { ReactElement } from "react";
 
 import type { VideoPlaybackService, VideoPlayer } from "../VideoPlaybackService";
 
@@ -16,8 +15,8 @@ function createPlayer(): VideoPlayer {
   const player = createVideoPlayer(null);
   player.timeUpdateEventInterval = TIME_UPDATE_INTERVAL_SECONDS;
 
-  function Surface(): ReactElement {
-    return (
+  return {
+    surface: (
       <VideoView
         player={player}
         style={SURFACE_STYLE}
@@ -27,11 +26,7 @@ function createPlayer(): VideoPlayer {
         allowsVideoFrameAnalysis={false}
         playsInline
       />
-    );
-  }
-
-  return {
-    Surface,
+    ),
     loadVideo: (uri) => player.replaceAsync(uri),
     getMetadata() {
       const [track] = player.availableVideoTracks;
