@@ -26,38 +26,64 @@ export interface AppState {
   entitlement: Entitlement;
 }
 
-/** An action updates the state synchronously and schedules the write. `waitForFlush` reports its outcome. */
-export interface AppActions {
+export interface LoadActions {
+  /** Never rejects: `loadStatus` reports the outcome. Does nothing once `loadStatus` is "ready". */
   loadStoredData(): Promise<void>;
-  /** Resolves to true when every change so far is written, or to false when the write failed. */
+  /**
+   * Resolves to true when every change so far is written, or to false when the write failed.
+   * After a failure, it retries the write.
+   */
   waitForFlush(): Promise<boolean>;
+  /** Overwrites the invalid records and unreadable pages. Resolves to false when that fails. */
+  discardDamagedData(): Promise<boolean>;
+}
 
+export interface StudyActions {
   createStudy(fields: StudyFields): Study;
-  /** Deletes the previous photo file when `photoUri` changes. */
+  /** Replaces every field. Deletes the previous photo file when `photoUri` changes. */
   updateStudy(studyId: string, fields: StudyFields): void;
   duplicateStudy(
     studyId: string,
     options: { title: string; includesReadings: boolean },
   ): Promise<Study>;
   deleteStudy(studyId: string): Promise<void>;
+}
 
+export interface OperationActions {
   addOperation(studyId: string, name: string): Operation;
   updateOperation(studyId: string, operationId: string, fields: Partial<OperationFields>): void;
   moveOperation(studyId: string, operationId: string, targetIndex: number): void;
   deleteOperation(studyId: string, operationId: string): void;
+}
 
+export interface ElementActions {
   addElement(studyId: string, operationId: string, fields: ElementFields): WorkElement;
+  /** Replaces every field, so an absent `rating` inherits again. */
   updateElement(studyId: string, elementId: string, fields: ElementFields): void;
   moveElement(studyId: string, elementId: string, targetIndex: number): void;
+  /** Deletes the element, its readings, and each session that had no other readings. */
   deleteElement(studyId: string, elementId: string): void;
+}
 
+export interface SessionActions {
   /** Inserts the session, or replaces it by id. */
   saveSession(studyId: string, session: Session): void;
-  /** Deletes the session and its readings. */
+  /** Deletes the session and its readings. Does nothing when the session is not saved. */
   deleteSession(studyId: string, sessionId: string): void;
   /** Each reading's session must be saved first. */
   changeReadings(studyId: string, changes: ReadingChanges): void;
+}
 
+/**
+ * An action updates the state synchronously and schedules the write; `waitForFlush` reports the
+ * outcome. An unknown id or a value outside its limit throws a RangeError and changes nothing.
+ */
+export interface AppActions
+  extends LoadActions,
+    StudyActions,
+    OperationActions,
+    ElementActions,
+    SessionActions {
   updatePreferences(preferences: Partial<Preferences>): void;
   saveEntitlement(entitlement: Entitlement): void;
 }

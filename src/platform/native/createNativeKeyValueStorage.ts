@@ -1,0 +1,10 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+
+import type { KeyValueStorage } from "../KeyValueStorage";
+
+export function createNativeKeyValueStorage(): KeyValueStorage {
+  return {
+    getItem: (key) => AsyncStorage.getItem(key),
+    multiSet: (entries) => AsyncStorage.multiSet(entries),
+  };
+}
