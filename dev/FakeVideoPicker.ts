@@ -11,7 +11,7 @@ export class FakeVideoPicker implements VideoPickerService {
     if (this.outcome !== "picked") return { status: this.outcome };
     const uri = `file:///cache/ImagePicker/${this.cachedVideoUris.length}.mp4`;
     this.cachedVideoUris.push(uri);
-    return { status: "picked", video: { uri, fileName: this.fileName } };
+    return { status: "picked", video: { uri, fileName: this.fileName, isPortrait: false } };
   }
 
   async deleteCachedVideos(): Promise<void> {

@@ -2,6 +2,7 @@ export interface PickedVideo {
   /** Valid only while the app runs, because Android's grant does not persist. Never store it. */
   uri: string;
   fileName: string | null;
+  isPortrait: boolean;
 }
 
 export type VideoPickResult =

@@ -14,7 +14,8 @@ async function pickVideo(): Promise<VideoPickResult> {
   }
   const asset = (await launchImageLibraryAsync({ mediaTypes: ["videos"] })).assets?.[0];
   if (!asset) return { status: "canceled" };
-  return { status: "picked", video: { uri: asset.uri, fileName: asset.fileName ?? null } };
+  const { uri, fileName = null, width, height } = asset;
+  return { status: "picked", video: { uri, fileName, isPortrait: height > width } };
 }
 
 async function deleteCachedVideos(): Promise<void> {
