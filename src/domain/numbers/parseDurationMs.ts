@@ -7,7 +7,7 @@ import { SECONDS_PER_TIME_UNIT } from "./timeUnits";
 const UNIT_PATTERNS: [pattern: RegExp, seconds: number][] = [
   [/^ms$/, 0.001],
   [/^(?:cmin|centimin(?:ut[eio]s?)?)\.?$/, SECONDS_PER_TIME_UNIT.cmin],
-  [/^(?:s|se[cg]s?|second[eio]?s?|segundos?|["”″]|'')\.?$/, 1],
+  [/^(?:s|se[cg]s?|second[eio]?s?|segundos?|["”″]|['’]{2})\.?$/, 1],
   [/^(?:m|mn|mins?|minut[eio]s?|['’′])\.?$/, SECONDS_PER_TIME_UNIT.min],
   [/^(?:h|hrs?|hours?|horas?|heures?|or[ae])\.?$/, 3600],
 ];
