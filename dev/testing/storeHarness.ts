@@ -1,6 +1,7 @@
 import { flattenOperationTrees } from "../../src/domain/study/studyRecords";
 import type { Reading } from "../../src/domain/study/studySchemas";
 import type { StudyTree } from "../../src/domain/study/studyTree";
+import type { IdGenerator } from "../../src/platform/IdGenerator";
 import type { AppStore } from "../../src/store/appStoreTypes";
 import { createAppStore } from "../../src/store/createAppStore";
 import { buildStoredEntries } from "../buildStoredEntries";
@@ -16,10 +17,12 @@ export interface StoreHarness extends AppStore {
 }
 
 /** Returns a store on fake services, after its load has settled. */
-export async function launchStore(storage = new FakeKeyValueStorage()): Promise<StoreHarness> {
+export async function launchStore(
+  storage = new FakeKeyValueStorage(),
+  idGenerator: IdGenerator = new FakeIdGenerator(),
+): Promise<StoreHarness> {
   const clock = new FakeClock();
   const photos = new FakePhotos();
-  const idGenerator = new FakeIdGenerator();
   const store = createAppStore({ keyValueStorage: storage, clock, idGenerator, photos });
   await store.actions.loadStoredData();
   await store.actions.waitForFlush();

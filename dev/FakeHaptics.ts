@@ -1,0 +1,9 @@
+import type { HapticFeedback, HapticsService } from "../src/platform/HapticsService";
+
+export class FakeHaptics implements HapticsService {
+  readonly playedFeedback: HapticFeedback[] = [];
+
+  playFeedback(feedback: HapticFeedback): void {
+    this.playedFeedback.push(feedback);
+  }
+}

@@ -1,0 +1,11 @@
+import "./src/theme/tailwind.css";
+
+import { registerRootComponent } from "expo";
+import { createElement } from "react";
+
+import { App } from "./src/App";
+import { createNativeServices } from "./src/platform/native/createNativeServices";
+
+const services = createNativeServices();
+
+registerRootComponent(() => createElement(App, { services }));

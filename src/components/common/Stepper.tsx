@@ -1,0 +1,120 @@
+import { clsx } from "clsx";
+import MinusIcon from "lucide-react-native/icons/minus";
+import PlusIcon from "lucide-react-native/icons/plus";
+import type { ReactElement, ReactNode, Ref } from "react";
+import { type TextInput, useWindowDimensions, View } from "react-native";
+
+import { parseDecimal } from "../../domain/numbers/parseDecimal";
+import { parseWholeNumber } from "../../domain/numbers/parseWholeNumber";
+import type { NumberRange } from "../../domain/study/studyLimits";
+import { AppText, MAX_FONT_SCALE, TABULAR_STYLE } from "./AppText";
+import { AppTextInput } from "./AppTextInput";
+import { FieldError } from "./FieldError";
+import { IconButton } from "./IconButton";
+import { useI18n } from "./useI18n";
+
+const CHARACTER_WIDTH = 11;
+
+interface StepperProps {
+  label: string;
+  hint?: ReactNode;
+  kind: "percent" | "count";
+  range: NumberRange;
+  step?: number;
+  /** The text as typed. The form's schema parses and validates it. */
+  value: string;
+  onChangeText: (text: string) => void;
+  /** Shown, and stepped from, while `value` is empty. */
+  inheritedValue?: number;
+  error?: string;
+  ref?: Ref<TextInput>;
+}
+
+/** A card row with a number that can be stepped or typed. */
+export function Stepper({
+  label,
+  hint,
+  kind,
+  range,
+  step = 1,
+  value,
+  onChangeText,
+  inheritedValue,
+  error,
+  ref,
+}: StepperProps): ReactElement {
+  const { t, formatter } = useI18n();
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const parsedValue = kind === "percent" ? parseDecimal(value) : parseWholeNumber(value);
+  const currentValue = parsedValue ?? inheritedValue ?? range.min;
+  const placeholder = inheritedValue === undefined ? "" : formatter.formatNumber(inheritedValue);
+  const characterCount = Math.min(Math.max((value || placeholder).length, 1), 6);
+
+  function stepValue(offset: number): void {
+    onChangeText(
+      formatter.formatNumber(Math.min(range.max, Math.max(range.min, currentValue + offset))),
+    );
+  }
+
+  return (
+    <View className="gap-1 py-3 pl-4 pr-3">
+      <View className="flex-row items-center gap-2">
+        <View className="flex-1">
+          <AppText weight="medium">{label}</AppText>
+          {typeof hint === "string" ? (
+            <AppText variant="caption" tone="muted">
+              {hint}
+            </AppText>
+          ) : (
+            hint
+          )}
+        </View>
+        <View
+          className={clsx(
+            "flex-row items-center rounded-input border bg-inset",
+            error ? "border-danger" : "border-inset",
+          )}
+        >
+          <IconButton
+            icon={MinusIcon}
+            label={t("common.decrease", { label })}
+            disabled={currentValue <= range.min}
+            onPress={() => stepValue(-step)}
+          />
+          <View className="min-w-14 flex-row items-center justify-center">
+            <AppTextInput
+              ref={ref}
+              aria-label={label}
+              inputMode={kind === "percent" ? "decimal" : "numeric"}
+              selectTextOnFocus
+              weight="semibold"
+              value={value}
+              placeholder={placeholder}
+              onChangeText={onChangeText}
+              hitSlop={{ left: 16, right: 16 }}
+              className="h-11 p-0 text-center"
+              style={[TABULAR_STYLE, { width: (characterCount * CHARACTER_WIDTH + 2) * fontScale }]}
+            />
+            {kind === "percent" && !value.includes("%") && (
+              <AppText
+                aria-hidden
+                weight="semibold"
+                tone={value ? "text" : "muted"}
+                className="pointer-events-none"
+              >
+                %
+              </AppText>
+            )}
+          </View>
+          <IconButton
+            icon={PlusIcon}
+            label={t("common.increase", { label })}
+            disabled={currentValue >= range.max}
+            onPress={() => stepValue(step)}
+          />
+        </View>
+      </View>
+      <FieldError message={error} />
+    </View>
+  );
+}

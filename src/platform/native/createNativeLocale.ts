@@ -1,0 +1,17 @@
+import { getLocales } from "expo-localization";
+
+import type { LocaleService } from "../LocaleService";
+
+export function createNativeLocale(): LocaleService {
+  return {
+    getSystemLocale() {
+      const locales = getLocales();
+      const [{ regionCode, decimalSeparator }] = locales;
+      return {
+        languageTags: locales.map(({ languageTag }) => languageTag),
+        regionCode,
+        decimalSeparator,
+      };
+    },
+  };
+}
