@@ -1,0 +1,38 @@
+import PlusIcon from "lucide-react-native/icons/plus";
+import type { ReactElement } from "react";
+
+import { Chip } from "../common/Chip";
+import { ElementChips } from "../common/ElementChips";
+import { Icon } from "../common/Icon";
+import { useI18n } from "../common/useI18n";
+import { useAddElementSheet } from "./useAddElementSheet";
+import type { TimerSession } from "./useTimerSession";
+
+interface TimerElementChipsProps {
+  timer: TimerSession;
+  /** Shows numbers without names. */
+  isCompact?: boolean;
+  contentClassName?: string;
+}
+
+export function TimerElementChips({ timer, ...chipsProps }: TimerElementChipsProps): ReactElement {
+  const { t } = useI18n();
+  const showAddElementSheet = useAddElementSheet(timer);
+  const { elements } = timer.sequence;
+  return (
+    <ElementChips
+      elements={elements}
+      selectedElementId={timer.cursor?.elementId}
+      onSelect={(elementId) => timer.dispatch({ type: "selectElement", elementId })}
+      trailing={
+        <Chip
+          label={t("timer.addElement.title")}
+          leading={<Icon icon={PlusIcon} />}
+          isLabelHidden={elements.length > 0}
+          onPress={showAddElementSheet}
+        />
+      }
+      {...chipsProps}
+    />
+  );
+}
