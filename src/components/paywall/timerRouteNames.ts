@@ -1,0 +1,1 @@
+export const TIMER_ROUTE_NAMES = { live: "LiveTimer", video: "VideoTimer" } as const;
