@@ -20,7 +20,7 @@ const SECTIONS = [
 
 export function PrivacyScreen(): ReactElement {
   const { t } = useI18n();
-  const sections = SECTIOprivacy.map(({ key, icon }) => ({
+  const sections = SECTIONS.map(({ key, icon }) => ({
     icon,
     heading: t(`legal.privacy.${key}.heading`),
     body: t(`legal.privacy.${key}.body`),

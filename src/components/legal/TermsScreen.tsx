@@ -22,7 +22,7 @@ const SECTIONS = [
 
 export function TermsScreen(): ReactElement {
   const { t } = useI18n();
-  const sections = SECTIOterms.map(({ key, icon }) => ({
+  const sections = SECTIONS.map(({ key, icon }) => ({
     icon,
     heading: t(`legal.terms.${key}.heading`),
     body: t(`legal.terms.${key}.body`),
