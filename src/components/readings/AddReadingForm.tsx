@@ -1,0 +1,66 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import CircleCheckIcon from "lucide-react-native/icons/circle-check";
+import { type ReactElement, useState } from "react";
+import { useForm } from "react-hook-form";
+import { AccessibilityInfo } from "react-native";
+import { z } from "zod";
+
+import { Banner } from "../common/Banner";
+import { Button } from "../common/Button";
+import { FormTextField } from "../common/FormTextField";
+import { useModals } from "../common/modal/useModals";
+import { useToast } from "../common/toast/useToast";
+import { useI18n } from "../common/useI18n";
+import { createDurationSchema, getDurationFieldProps } from "./durationField";
+
+interface AddReadingFormProps {
+  /** Returns null when the reading was stored, or the message that explains why it was not. */
+  onAdd: (durationMs: number) => string | null;
+}
+
+export function AddReadingForm({ onAdd }: AddReadingFormProps): ReactElement {
+  const i18n = useI18n();
+  const { t, formatter } = i18n;
+  const { closeModal } = useModals();
+  const { showToast } = useToast();
+  const [confirmation, setConfirmation] = useState<string | null>(null);
+  const { control, handleSubmit, reset, setError } = useForm({
+    resolver: zodResolver(z.object({ durationMs: createDurationSchema(i18n) })),
+    defaultValues: { durationMs: "" },
+  });
+
+  function createSubmitHandler(onAdded: (message: string) => void): () => void {
+    return handleSubmit(({ durationMs }) => {
+      const errorMessage = onAdd(durationMs);
+      if (errorMessage) setError("durationMs", { message: errorMessage });
+      else onAdded(t("readings.added", { time: formatter.formatTimeWithUnit(durationMs / 1000) }));
+    });
+  }
+
+  const addAndClose = createSubmitHandler((message) => {
+    closeModal();
+    showToast({ message });
+  });
+  const addAndContinue = createSubmitHandler((message) => {
+    reset();
+    setConfirmation(message);
+    AccessibilityInfo.announceForAccessibility(message);
+  });
+
+  return (
+    <>
+      {confirmation && <Banner message={confirmation} tone="success" icon={CircleCheckIcon} />}
+      <FormTextField
+        control={control}
+        name="durationMs"
+        {...getDurationFieldProps(i18n)}
+        autoFocus
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={addAndContinue}
+      />
+      <Button label={t("readings.form.add")} onPress={addAndClose} />
+      <Button label={t("readings.form.addAnother")} variant="secondary" onPress={addAndContinue} />
+    </>
+  );
+}
