@@ -30,6 +30,13 @@ const MAX_PAGE_COUNT = 100_000;
 
 const formatVersionSchema = z.int().min(1);
 const pageCountsSchema = z.record(z.string(), z.int().min(0).max(MAX_PAGE_COUNT));
+const pageSchemas = {
+  studies: z.compile(z.array(studySchema)),
+  operations: z.compile(z.array(operationSchema)),
+  elements: z.compile(z.array(elementSchema)),
+  sessions: z.compile(z.array(sessionSchema)),
+  readings: z.compile(z.array(readingSchema)),
+};
 
 function getValidValue<Value>(result: ReadResult<Value>): Value | undefined {
   return result.status === "valid" ? result.value : undefined;
@@ -49,19 +56,18 @@ async function openCollections(
 
   async function openCollection<Item extends { id: string }>(
     name: CollectionName,
-    recordSchema: z.ZodType<Item, Item>,
+    recordsSchema: z.ZodType<Item[], Item[]>,
   ): Promise<PagedCollection<Item>> {
-    const recordsSchema = z.compile(z.array(recordSchema));
     const pages = await readPages(storage, name, pageCounts?.[name] ?? 0, recordsSchema);
     return new PagedCollection({ name, pages, writeQueue, onPageAdded: markPageCountsDirty });
   }
 
   const [studies, operations, elements, sessions, readings] = await Promise.all([
-    openCollection("studies", studySchema),
-    openCollection("operations", operationSchema),
-    openCollection("elements", elementSchema),
-    openCollection("sessions", sessionSchema),
-    openCollection("readings", readingSchema),
+    openCollection("studies", pageSchemas.studies),
+    openCollection("operations", pageSchemas.operations),
+    openCollection("elements", pageSchemas.elements),
+    openCollection("sessions", pageSchemas.sessions),
+    openCollection("readings", pageSchemas.readings),
   ]);
   const collections = { studies, operations, elements, sessions, readings };
 
