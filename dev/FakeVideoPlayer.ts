@@ -23,6 +23,7 @@ export class FakeVideoPlayer implements VideoPlayer {
   seekTargetMs: number | null = null;
   playbackRate = 1;
   isMuted = false;
+  isScrubbing = false;
   isReleased = false;
   /** ExoPlayer's `playWhenReady`: it stays true at the end, so a seek back resumes playback. */
   isPlayRequested = false;
@@ -75,6 +76,10 @@ export class FakeVideoPlayer implements VideoPlayer {
   setPlaybackRate(playbackRate: number): void {
     this.playbackRate = playbackRate;
     this.setPlayRequested(true);
+  }
+
+  setScrubbing(isScrubbing: boolean): void {
+    this.isScrubbing = isScrubbing;
   }
 
   setMuted(isMuted: boolean): void {

@@ -41,3 +41,6 @@ for frame_rate in 24 30 60; do
     -i "color=size=12x2:rate=$frame_rate:duration=20,format=gray" \
     -vf "geq=lum='255*mod(floor(N/pow(2,X)),2)',scale=192:64:flags=neighbor,pad=192:112:0:48,$timecode"
 done
+
+# damaged.mp4: cut off inside its header.
+head -c 200 portrait.mp4 > damaged.mp4

@@ -34,6 +34,8 @@ export interface VideoPlayer {
   pause(): void;
   /** On iOS this starts a paused video. */
   setPlaybackRate(playbackRate: number): void;
+  /** Tunes the decoder for a rapid series of seeks. Android does not play while it is on. */
+  setScrubbing(isScrubbing: boolean): void;
   setMuted(isMuted: boolean): void;
   /** The listener stays registered until `release`. */
   addListener(listener: (event: VideoPlayerEvent) => void): void;

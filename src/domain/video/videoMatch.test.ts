@@ -1,29 +1,43 @@
-import { findMatchingSession, matchSessionVideo } from "./videoMatch";
+import { buildSession } from "../../../dev/builders";
+import { chooseSession } from "./videoMatch";
 
-const session = { id: "first", mode: "video", videoLabel: "a.mp4", videoDurationMs: 60_000 };
+const video = { videoLabel: "a.mp4", videoDurationMs: 60_000 };
+const session = buildSession({ id: "first", mode: "video", ...video });
 
 it.each([
-  ["a.mp4", 60_100, "same"],
-  ["a.mp4", 59_900, "same"],
+  ["a.mp4", 60_100, "open"],
+  ["a.mp4", 59_900, "open"],
   ["b.mp4", 60_000, "renamed"],
   [undefined, 60_000, "renamed"],
   ["a.mp4", 60_101, "different"],
-])("classifies %s of %d ms as %s", (videoLabel, videoDurationMs, expectedMatch) => {
-  expect(matchSessionVideo(session, { videoLabel, videoDurationMs })).toBe(expectedMatch);
+])("reopening with %s of %d ms gives %s", (videoLabel, videoDurationMs, expectedKind) => {
+  expect(chooseSession([session], "first", { videoLabel, videoDurationMs })).toEqual({
+    kind: expectedKind,
+    session,
+  });
 });
 
-it("matches no live session", () => {
-  const video = { videoLabel: undefined, videoDurationMs: 50 };
+it("starts a new session when no session matches", () => {
+  const sessions = [buildSession({ mode: "live" }), { ...session, videoDurationMs: 90_000 }];
 
-  expect(findMatchingSession([{ id: "live", mode: "live" }], video)).toBeUndefined();
+  expect(chooseSession(sessions, undefined, video)).toEqual({ kind: "open" });
 });
 
-it("prefers the latest session with the same label to a later renamed one", () => {
+it("offers the latest session with the same label before a later renamed one", () => {
   const sessions = [
     session,
     { ...session, id: "second" },
     { ...session, id: "renamed", videoLabel: "b.mp4" },
   ];
 
-  expect(findMatchingSession(sessions, session)?.id).toBe("second");
+  expect(chooseSession(sessions, undefined, video)).toMatchObject({
+    kind: "same",
+    session: { id: "second" },
+  });
+});
+
+it("offers the video's own session when another session was requested", () => {
+  const sessions = [session, { ...session, id: "requested", videoDurationMs: 90_000 }];
+
+  expect(chooseSession(sessions, "requested", video)).toEqual({ kind: "same", session });
 });

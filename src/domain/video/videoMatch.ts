@@ -10,7 +10,7 @@ export interface VideoIdentity {
 
 export type VideoMatch = "same" | "renamed" | "different";
 
-export function matchSessionVideo(session: Session, video: VideoIdentity): VideoMatch {
+function matchSessionVideo(session: Session, video: VideoIdentity): VideoMatch {
   if (session.videoDurationMs === undefined) return "different";
   if (Math.abs(session.videoDurationMs - video.videoDurationMs) > DURATION_TOLERANCE_MS) {
     return "different";
@@ -18,12 +18,36 @@ export function matchSessionVideo(session: Session, video: VideoIdentity): Video
   return session.videoLabel === video.videoLabel ? "same" : "renamed";
 }
 
-/** Returns the latest of `sessions` (oldest first) that matches `video`, preferring an equal label. */
-export function findMatchingSession(
+function findLatestMatch(
   sessions: readonly Session[],
   video: VideoIdentity,
+  match: VideoMatch,
 ): Session | undefined {
-  const findLatest = (match: VideoMatch): Session | undefined =>
-    sessions.filter((session) => matchSessionVideo(session, video) === match).at(-1);
-  return findLatest("same") ?? findLatest("renamed");
+  return sessions.filter((session) => matchSessionVideo(session, video) === match).at(-1);
+}
+
+export type SessionChoice =
+  /** Without `session`, a new session starts. */
+  | { kind: "open"; session?: Session }
+  /** The user is asked. `session` is the one to continue, or for `different`, the one that was requested. */
+  | { kind: VideoMatch; session: Session };
+
+/** Decides what picking `video` leads to. `requestedSessionId` is the session being reopened, if any. */
+export function chooseSession(
+  sessions: readonly Session[],
+  requestedSessionId: string | undefined,
+  video: VideoIdentity,
+): SessionChoice {
+  const requestedSession = sessions.find(({ id }) => id === requestedSessionId);
+  const requestedMatch = requestedSession && matchSessionVideo(requestedSession, video);
+  if (requestedMatch === "same") return { kind: "open", session: requestedSession };
+
+  const sameSession = findLatestMatch(sessions, video, "same");
+  const session =
+    sameSession ??
+    (requestedMatch === "renamed"
+      ? requestedSession
+      : findLatestMatch(sessions, video, "renamed")) ??
+    requestedSession;
+  return session ? { kind: matchSessionVideo(session, video), session } : { kind: "open" };
 }

@@ -45,6 +45,9 @@ function createPlayer(): VideoPlayer {
     setPlaybackRate(playbackRate) {
       player.playbackRate = playbackRate;
     },
+    setScrubbing(isScrubbing) {
+      player.scrubbingModeOptions = { scrubbingModeEnabled: isScrubbing };
+    },
     setMuted(isMuted) {
       player.muted = isMuted;
     },

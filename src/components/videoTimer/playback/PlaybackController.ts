@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 
+import { clampPositionMs } from "../../../domain/timing/videoSpan";
 import { calculateFrameStepPositionMs } from "../../../domain/video/frameStep";
 import { isSeekComplete, type PendingSeek } from "../../../domain/video/pendingSeek";
 import { classifyLoadError, type PlaybackFailure } from "../../../domain/video/playbackFailure";
@@ -35,7 +36,7 @@ export class PlaybackController {
 
   /** Returns `positionMs` rounded and clamped to the video, which is the position sought. */
   seekTo(positionMs: number): number {
-    const targetMs = this.clampToVideo(Math.round(positionMs));
+    const targetMs = this.clampToVideo(positionMs);
     this.pendingSeek = { targetMs, playStartMs: this.clock.getMonotonicMs() };
     this.frameStepRun = null;
     this.replayEndMs = null;
@@ -95,6 +96,11 @@ export class PlaybackController {
     if (this.store.getState().isPlaying) this.player.setPlaybackRate(playbackRate);
   }
 
+  setScrubbing(isScrubbing: boolean): void {
+    if (isScrubbing) this.pause();
+    this.player.setScrubbing(isScrubbing);
+  }
+
   setMuted(isMuted: boolean): void {
     this.store.setState({ isMuted });
     this.player.setMuted(isMuted);
@@ -106,7 +112,7 @@ export class PlaybackController {
   }
 
   private clampToVideo(positionMs: number): number {
-    return Math.min(Math.max(positionMs, 0), this.store.getState().durationMs);
+    return clampPositionMs(positionMs, { min: 0, max: this.store.getState().durationMs });
   }
 
   private resolvePositionMs(positionMs: number): number {

@@ -1,5 +1,6 @@
 import type { PlaybackFailure } from "../../../domain/video/playbackFailure";
 
+export const JUMP_MS = 5_000;
 export const PLAYBACK_RATES = [0.25, 0.5, 1, 2, 4] as const;
 
 export type PlaybackRate = (typeof PLAYBACK_RATES)[number];

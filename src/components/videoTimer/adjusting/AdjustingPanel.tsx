@@ -1,0 +1,131 @@
+import clsx from "clsx";
+import FlagIcon from "lucide-react-native/icons/flag";
+import { type ReactElement, useEffect, useEffectEvent } from "react";
+import { BackHandler, ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { getElementIndex } from "../../../domain/timing/elementSequence";
+import { canSplitReading } from "../../../domain/video/adjustment";
+import { AppText } from "../../common/AppText";
+import { Button } from "../../common/Button";
+import { ElementBadge } from "../../common/ElementBadge";
+import { SwitchRow } from "../../common/SwitchRow";
+import { useI18n } from "../../common/useI18n";
+import { getElementName } from "../getElementName";
+import { MarkControls } from "./MarkControls";
+import { SplitControls } from "./SplitControls";
+import { type AdjustmentContext, useReadingEdits } from "./useReadingEdits";
+
+interface AdjustingPanelProps extends AdjustmentContext {
+  isLandscape: boolean;
+  isCompact: boolean;
+}
+
+/** Takes the place of the marking controls, so that the picture and the timeline stay usable. */
+export function AdjustingPanel({
+  isLandscape,
+  isCompact,
+  ...context
+}: AdjustingPanelProps): ReactElement {
+  const { t, formatter } = useI18n();
+  const insets = useSafeAreaInsets();
+  const edits = useReadingEdits(context);
+  const { timer, selection, adjustment } = context;
+  const { mark } = adjustment;
+  const reading = selection.previewReadings[adjustment.readingIndex] ?? adjustment.reading;
+
+  const handleBackPress = useEffectEvent(() => {
+    selection.clearSelection();
+    return true;
+  });
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener("hardwareBackPress", handleBackPress);
+    return () => subscription.remove();
+  }, []);
+
+  return (
+    <View
+      className={clsx("shrink rounded-t-3xl bg-surface", isLandscape && "ml-2 mr-2 mt-2 grow")}
+      style={{ marginBottom: -insets.bottom, paddingBottom: insets.bottom }}
+    >
+      <View
+        className={clsx(
+          "flex-row items-center gap-2.5 px-4",
+          isCompact ? "pb-1.5 pt-2.5" : "pb-3 pt-4",
+        )}
+      >
+        <ElementBadge elementIndex={getElementIndex(timer.sequence, reading.elementId)} />
+        <View className="flex-1">
+          <AppText role="heading" variant="heading" numberOfLines={1}>
+            {getElementName(timer.sequence, reading.elementId)}
+          </AppText>
+          <AppText variant="caption" tone="muted">
+            {t("videoTimer.reading.cycle", { cycle: reading.cycle })}
+          </AppText>
+        </View>
+        <AppText variant="figure" isTabular>
+          {formatter.formatTimeWithUnit(reading.durationMs / 1000)}
+        </AppText>
+      </View>
+      <ScrollView
+        contentContainerClassName={clsx("px-4", isCompact ? "gap-1.5" : "gap-2.5")}
+        alwaysBounceVertical={false}
+        persistentScrollbar
+      >
+        {mark ? (
+          <>
+            <MarkControls {...context} reading={reading} mark={mark} isCompact={isCompact} />
+            <View className="flex-row gap-2">
+              <Button
+                label={t("videoTimer.adjusting.element")}
+                variant="secondary"
+                size="compact"
+                className="flex-auto"
+                onPress={edits.showElementSheet}
+              />
+              <Button
+                label={t("videoTimer.adjusting.split")}
+                variant="secondary"
+                size="compact"
+                className="flex-auto"
+                disabled={!canSplitReading(reading)}
+                onPress={() => selection.selectTarget(reading, "split")}
+              />
+              <Button
+                label={t("videoTimer.adjusting.merge")}
+                variant="secondary"
+                size="compact"
+                className="flex-auto"
+                onPress={edits.showMergeSheet}
+              />
+            </View>
+            <SwitchRow
+              label={t("videoTimer.adjusting.abnormal")}
+              icon={FlagIcon}
+              className="-mx-4"
+              isOn={reading.flagged}
+              onToggle={edits.toggleFlag}
+            />
+          </>
+        ) : (
+          <SplitControls {...context} isCompact={isCompact} />
+        )}
+      </ScrollView>
+      <View className="flex-row gap-2 px-4 pb-2 pt-1.5">
+        <Button
+          label={t(mark ? "common.delete" : "common.cancel")}
+          variant={mark ? "danger" : "secondary"}
+          size={isCompact ? "compact" : "regular"}
+          onPress={mark ? edits.deleteReading : () => selection.selectTarget(reading, "end")}
+        />
+        <Button
+          label={t(mark ? "common.done" : "videoTimer.split.confirm")}
+          variant={mark ? "primary" : "accent"}
+          size={isCompact ? "compact" : "regular"}
+          className="flex-1"
+          onPress={mark ? selection.clearSelection : edits.splitAtPlayhead}
+        />
+      </View>
+    </View>
+  );
+}
