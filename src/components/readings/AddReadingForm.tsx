@@ -32,8 +32,10 @@ export function AddReadingForm({ onAdd }: AddReadingFormProps): ReactElement {
   function createSubmitHandler(onAdded: (message: string) => void): () => void {
     return handleSubmit(({ durationMs }) => {
       const errorMessage = onAdd(durationMs);
-      if (errorMessage) setError("durationMs", { message: errorMessage });
-      else onAdded(t("readings.added", { time: formatter.formatTimeWithUnit(durationMs / 1000) }));
+      if (errorMessage) return setError("durationMs", { message: errorMessage });
+      // Emptying the field at once also keeps a double tap from adding the reading twice.
+      reset();
+      onAdded(t("readings.added", { time: formatter.formatTimeWithUnit(durationMs / 1000) }));
     });
   }
 
@@ -42,7 +44,6 @@ export function AddReadingForm({ onAdd }: AddReadingFormProps): ReactElement {
     showToast({ message });
   });
   const addAndContinue = createSubmitHandler((message) => {
-    reset();
     setConfirmation(message);
     AccessibilityInfo.announceForAccessibility(message);
   });
