@@ -1,0 +1,90 @@
+import {
+  getMinutesPerUnitDecimalCount,
+  getOutputDecimalCount,
+  getTimeDecimalCount,
+  TIME_DECIMAL_COUNTS,
+} from "../../domain/numbers/decimalCounts";
+import { convertSecondsToUnit } from "../../domain/numbers/timeUnits";
+import type { TimeDisplay } from "../../domain/preferences/preferencesSchema";
+import { MISSING_VALUE } from "../../i18n/createFormatter";
+import type { CellStyleName } from "../xlsx/renderStylesXml";
+import type { Cell, Row } from "../xlsx/sheetTypes";
+
+/** A number with the decimals that the app shows for it. */
+export interface Figure {
+  value: number | null;
+  numberFormat: string;
+}
+
+const CACHED_DIGIT_COUNT = 14;
+const MIN_COLUMN_WIDTH = 8;
+const MAX_COLUMN_WIDTH = 48;
+const COLUMN_PADDING = 4;
+
+export function quoteFormulaText(text: string): string {
+  return `"${text.replace(/"/g, '""')}"`;
+}
+
+/** Wraps `formula` so that it gives "—" unless `condition` holds. */
+export function guardFormula(condition: string, formula: string): string {
+  return `IF(${condition},${formula},${quoteFormulaText(MISSING_VALUE)})`;
+}
+
+function buildFigure(value: number | null, decimalCount: number): Figure {
+  return { value, numberFormat: `0.${"0".repeat(decimalCount)}` };
+}
+
+export function buildTimeFigure(seconds: number | null, timeDisplay: TimeDisplay): Figure {
+  return seconds === null
+    ? buildFigure(null, TIME_DECIMAL_COUNTS[timeDisplay])
+    : buildFigure(
+        convertSecondsToUnit(seconds, timeDisplay),
+        getTimeDecimalCount(seconds, timeDisplay),
+      );
+}
+
+export function buildMinutesFigure(minutes: number | null): Figure {
+  return buildFigure(minutes, getMinutesPerUnitDecimalCount(minutes ?? 1));
+}
+
+export function buildOutputFigure(outputPerHour: number | null): Figure {
+  return buildFigure(outputPerHour, getOutputDecimalCount(outputPerHour ?? 1));
+}
+
+export function buildInputCell({ value, numberFormat }: Figure): Cell {
+  return { value: value ?? MISSING_VALUE, numberFormat, style: "input" };
+}
+
+export function buildFormulaCell(
+  { value, numberFormat }: Figure,
+  formula: string,
+  style: CellStyleName = "number",
+): Cell {
+  // Without its float error, a cached 13.915 shows as 13.92 in a viewer that does not recalculate.
+  const cachedValue =
+    value === null ? MISSING_VALUE : Number(value.toPrecision(CACHED_DIGIT_COUNT));
+  return { value: cachedValue, numberFormat, formula, style };
+}
+
+export function buildTextCell(text: string, style: CellStyleName = "text"): Cell {
+  return { value: text, style };
+}
+
+function measureCell(cell: Cell | undefined): number {
+  if (!cell) return 0;
+  if (typeof cell.value === "string") return cell.value.length;
+  return String(Math.floor(cell.value)).length + (cell.numberFormat?.length ?? 0);
+}
+
+/** Returns a width per column, in characters. Longer text wraps. */
+export function fitColumnWidths(rows: readonly Row[]): number[] {
+  const lengths: number[] = [];
+  for (const row of rows) {
+    row.forEach((cell, index) => {
+      lengths[index] = Math.max(lengths[index] ?? 0, measureCell(cell));
+    });
+  }
+  return lengths.map((length) =>
+    Math.min(Math.max(length + COLUMN_PADDING, MIN_COLUMN_WIDTH), MAX_COLUMN_WIDTH),
+  );
+}
