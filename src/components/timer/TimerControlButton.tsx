@@ -1,10 +1,10 @@
 import { clsx } from "clsx";
 import type { ReactElement } from "react";
-import { Pressable } from "react-native";
+import { Pressable, type PressableProps } from "react-native";
 
 import { AppText, type TextTone } from "../common/AppText";
 import { Icon, type IconComponent } from "../common/Icon";
-import { TouchDownPressable } from "./TouchDownPressable";
+import { type TouchDownHandler, TouchDownPressable } from "./TouchDownPressable";
 
 const VARIANTS = {
   surface: { containerClass: "bg-surface", tone: "text" },
@@ -14,6 +14,11 @@ const VARIANTS = {
   danger: { containerClass: "bg-danger", tone: "inverse" },
 } satisfies Record<string, { containerClass: string; tone: TextTone }>;
 
+interface PressHandlers
+  extends Pick<PressableProps, "onLongPress" | "onPressOut" | "delayLongPress"> {
+  onPress: () => void;
+}
+
 type TimerControlButtonProps = {
   label: string;
   icon: IconComponent;
@@ -21,7 +26,7 @@ type TimerControlButtonProps = {
   isSelected?: boolean;
   isCompact?: boolean;
   disabled?: boolean;
-} & ({ onPress: () => void } | { onTouchDown: (touchTimestampMs: number | undefined) => void });
+} & (PressHandlers | { onTouchDown: TouchDownHandler });
 
 /** An icon above a label, sharing a row equally. `onTouchDown` is for an action that takes a time. */
 export function TimerControlButton({

@@ -13,9 +13,15 @@ interface TimerElementChipsProps {
   /** Shows numbers without names. */
   isCompact?: boolean;
   contentClassName?: string;
+  /** Called when the "+" chip opens its sheet. */
+  onAddElement?: () => void;
 }
 
-export function TimerElementChips({ timer, ...chipsProps }: TimerElementChipsProps): ReactElement {
+export function TimerElementChips({
+  timer,
+  onAddElement,
+  ...chipsProps
+}: TimerElementChipsProps): ReactElement {
   const { t } = useI18n();
   const showAddElementSheet = useAddElementSheet(timer);
   const { elements } = timer.sequence;
@@ -29,7 +35,10 @@ export function TimerElementChips({ timer, ...chipsProps }: TimerElementChipsPro
           label={t("timer.addElement.title")}
           leading={<Icon icon={PlusIcon} />}
           isLabelHidden={elements.length > 0}
-          onPress={showAddElementSheet}
+          onPress={() => {
+            onAddElement?.();
+            showAddElementSheet();
+          }}
         />
       }
       {...chipsProps}

@@ -6,10 +6,12 @@ const ACCESSIBILITY_ACTIONS = [{ name: "activate" }];
 /** React Native calls `onPressIn` at once. react-native-web waits 50 ms unless given this prop. */
 const IMMEDIATE_PRESS_PROPS = { delayPressIn: 0 };
 
+/** `touchTimestampMs` is undefined when a screen reader or a keyboard activates the button. */
+export type TouchDownHandler = (touchTimestampMs: number | undefined) => void;
+
 interface TouchDownPressableProps
   extends Omit<PressableProps, "onPress" | "onPressIn" | "onPressMove"> {
-  /** `touchTimestampMs` is undefined when a screen reader or a keyboard activates the button. */
-  onTouchDown: (touchTimestampMs: number | undefined) => void;
+  onTouchDown: TouchDownHandler;
 }
 
 /** A button that acts once per touch, when the finger lands. */
