@@ -1,16 +1,15 @@
-import type { Study } from "../study/studySchemas";
+import { memoizeByIdentity } from "../standardTime/memoizeByIdentity";
+import type { StudyTree } from "../study/studyTree";
 import { normalizeSearchText } from "./normalizeSearchText";
 
 export type StudySortOrder = "date" | "title";
 
-export interface StudyIndexEntry {
-  study: Study;
+interface StudyIndexEntry {
+  studyTree: StudyTree;
   searchText: string;
   /** Orders naturally under `<`, which avoids a native collator call per comparison on Hermes. */
   titleSortKey: string;
 }
-
-const entryCache = new WeakMap<Study, StudyIndexEntry>();
 
 /** Prefixes each number with its digit count, so that "2" precedes "10". */
 function buildNaturalSortKey(normalizedText: string): string {
@@ -20,16 +19,14 @@ function buildNaturalSortKey(normalizedText: string): string {
   );
 }
 
-function getIndexEntry(study: Study): StudyIndexEntry {
-  let entry = entryCache.get(study);
-  if (!entry) {
-    const title = normalizeSearchText(study.title);
-    const details = normalizeSearchText(`${study.product ?? ""} ${study.station ?? ""}`);
-    entry = { study, searchText: `${title} ${details}`, titleSortKey: buildNaturalSortKey(title) };
-    entryCache.set(study, entry);
-  }
-  return entry;
-}
+const getIndexEntry = memoizeByIdentity((studyTree: StudyTree): StudyIndexEntry => {
+  const { title, product = "", station = "" } = studyTree.study;
+  return {
+    studyTree,
+    searchText: normalizeSearchText(`${title} ${product} ${station}`),
+    titleSortKey: buildNaturalSortKey(normalizeSearchText(title)),
+  };
+});
 
 function compareStrings(left: string, right: string): number {
   if (left === right) return 0;
@@ -37,7 +34,7 @@ function compareStrings(left: string, right: string): number {
 }
 
 function compareByDate(left: StudyIndexEntry, right: StudyIndexEntry): number {
-  return compareStrings(right.study.updatedAt, left.study.updatedAt);
+  return compareStrings(right.studyTree.study.updatedAt, left.studyTree.study.updatedAt);
 }
 
 function compareByTitle(left: StudyIndexEntry, right: StudyIndexEntry): number {
@@ -46,16 +43,21 @@ function compareByTitle(left: StudyIndexEntry, right: StudyIndexEntry): number {
 
 /** Sorts by `updatedAt`, newest first, or by title in natural order. */
 export function buildStudyIndex(
-  studies: readonly Study[],
+  studyTrees: readonly StudyTree[],
   sortOrder: StudySortOrder,
 ): StudyIndexEntry[] {
-  return studies.map(getIndexEntry).sort(sortOrder === "date" ? compareByDate : compareByTitle);
+  return studyTrees
+    .map((studyTree) => getIndexEntry(studyTree))
+    .sort(sortOrder === "date" ? compareByDate : compareByTitle);
 }
 
 /** Returns the studies whose title, product or station contain every word of `query`. */
-export function searchStudyIndex(studyIndex: readonly StudyIndexEntry[], query: string): Study[] {
+export function searchStudyIndex(
+  studyIndex: readonly StudyIndexEntry[],
+  query: string,
+): StudyTree[] {
   const words = normalizeSearchText(query).split(" ");
   return studyIndex
     .filter(({ searchText }) => words.every((word) => searchText.includes(word)))
-    .map(({ study }) => study);
+    .map(({ studyTree }) => studyTree);
 }

@@ -1,0 +1,69 @@
+import clsx from "clsx";
+import { type ReactElement, useLayoutEffect, useState } from "react";
+import { View } from "react-native";
+
+import type { ElementResult } from "../../domain/standardTime/resultTypes";
+import { useServices } from "../common/useServices";
+import { calculateRowOffset, type RowDrag } from "./dragGeometry";
+import { ElementRow } from "./ElementRow";
+import { RowDragController } from "./RowDragController";
+import type { ListScroller } from "./useListScroller";
+
+const LIFTED_ROW_SHADOW = "0 4px 16px rgba(0, 0, 0, 0.3)";
+
+interface ElementListProps {
+  studyId: string;
+  elementResults: readonly ElementResult[];
+  scroller: ListScroller;
+}
+
+/** Rows are displaced by plain styles, so that a drop resets them in the same commit that reorders them. */
+export function ElementList({ studyId, elementResults, scroller }: ElementListProps): ReactElement {
+  const { haptics } = useServices();
+  const [drag, setDrag] = useState<RowDrag | null>(null);
+  const [dragController] = useState(
+    () =>
+      new RowDragController({
+        scroller,
+        onChange: setDrag,
+        onTargetChange: () => haptics.playFeedback("selection"),
+      }),
+  );
+  useLayoutEffect(() => {
+    dragController.rowIds = elementResults.map(({ element }) => element.id);
+    return () => dragController.cancelDrag();
+  }, [dragController, elementResults]);
+
+  return (
+    <View className="z-10 bg-inset">
+      {elementResults.map((elementResult, index) => {
+        const { id } = elementResult.element;
+        const isLifted = drag?.sourceIndex === index;
+        return (
+          <View
+            key={id}
+            testID={`element-row-${id}`}
+            collapsable={false}
+            onLayout={({ nativeEvent }) =>
+              dragController.rowHeightsById.set(id, nativeEvent.layout.height)
+            }
+            className={clsx("border-t border-border", isLifted ? "bg-raised" : "bg-surface")}
+            style={{
+              zIndex: isLifted ? 1 : 0,
+              boxShadow: isLifted ? LIFTED_ROW_SHADOW : undefined,
+              transform: [{ translateY: drag ? calculateRowOffset(drag, index) : 0 }],
+            }}
+          >
+            <ElementRow
+              studyId={studyId}
+              elementResult={elementResult}
+              index={index}
+              itemCount={elementResults.length}
+              dragController={dragController}
+            />
+          </View>
+        );
+      })}
+    </View>
+  );
+}

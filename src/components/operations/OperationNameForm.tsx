@@ -1,0 +1,52 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import type { ReactElement } from "react";
+import { useForm } from "react-hook-form";
+import { z } from "zod";
+
+import { MAX_NAME_LENGTH } from "../../domain/study/studyLimits";
+import { Button } from "../common/Button";
+import { FormTextField } from "../common/FormTextField";
+import { createRequiredTextSchema } from "../common/fieldSchemas";
+import { useModals } from "../common/modal/useModals";
+import { useI18n } from "../common/useI18n";
+
+interface OperationNameFormProps {
+  initialName?: string;
+  submitLabel: string;
+  onSubmit: (name: string) => void;
+}
+
+/** The content of the sheets that add and rename an operation. */
+export function OperationNameForm({
+  initialName = "",
+  submitLabel,
+  onSubmit,
+}: OperationNameFormProps): ReactElement {
+  const { t } = useI18n();
+  const { closeModal } = useModals();
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(z.object({ name: createRequiredTextSchema(MAX_NAME_LENGTH, t) })),
+    mode: "onChange",
+    defaultValues: { name: initialName },
+  });
+  const submitForm = handleSubmit(({ name }) => {
+    closeModal();
+    if (name !== initialName) onSubmit(name);
+  });
+
+  return (
+    <>
+      <FormTextField
+        control={control}
+        name="name"
+        label={t("operations.name")}
+        placeholder={t("operations.namePlaceholder")}
+        autoFocus
+        enterKeyHint="done"
+        submitBehavior="submit"
+        onSubmitEditing={() => submitForm()}
+      />
+      <Button label={submitLabel} onPress={() => submitForm()} />
+    </>
+  );
+}

@@ -1,0 +1,75 @@
+import { type RefObject, useEffect, useMemo, useRef } from "react";
+import type { FlatList, FlatListProps, View } from "react-native";
+import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
+import { useReducedMotion } from "react-native-reanimated";
+
+import type { OperationTree } from "../../domain/study/studyTree";
+import type { Viewport } from "./dragGeometry";
+
+/** Lets a newly expanded or mounted card be measured before the list scrolls to it. */
+const LAYOUT_DELAY_MS = 80;
+/** Keeps the end of the previous card visible. */
+const REVEAL_MARGIN = 40;
+
+export interface ListScroller {
+  listRef: RefObject<FlatList<OperationTree> | null>;
+  viewportRef: RefObject<View | null>;
+  listProps: Pick<FlatListProps<OperationTree>, "onScroll" | "onScrollToIndexFailed">;
+  getScrollOffset(): number;
+  scrollBy(distanceY: number): void;
+  measureViewport(onMeasure: (viewport: Viewport) => void): void;
+  revealIndex(index: number): void;
+  revealFocusedInput(): void;
+}
+
+/** Scrolls the operation list on behalf of its cards. The result is stable across renders. */
+export function useListScroller(): ListScroller {
+  const listRef = useRef<FlatList<OperationTree>>(null);
+  const viewportRef = useRef<View>(null);
+  const scrollOffsetRef = useRef(0);
+  const revealTimeoutRef = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const isReducedMotion = useReducedMotion();
+  useEffect(() => () => clearTimeout(revealTimeoutRef.current), []);
+
+  return useMemo(() => {
+    function revealIndex(index: number): void {
+      clearTimeout(revealTimeoutRef.current);
+      revealTimeoutRef.current = setTimeout(() => {
+        const list = listRef.current;
+        if (!list || index >= (list.props.data?.length ?? 0)) return;
+        list.scrollToIndex({ index, viewOffset: REVEAL_MARGIN, animated: !isReducedMotion });
+      }, LAYOUT_DELAY_MS);
+    }
+
+    return {
+      listRef,
+      viewportRef,
+      revealIndex,
+      listProps: {
+        onScroll({ nativeEvent }) {
+          scrollOffsetRef.current = nativeEvent.contentOffset.y;
+        },
+        // The card is not mounted yet. Each attempt mounts more cards.
+        onScrollToIndexFailed({ index, averageItemLength }) {
+          if (averageItemLength === 0) return;
+          listRef.current?.scrollToOffset({ offset: index * averageItemLength, animated: false });
+          revealIndex(index);
+        },
+      },
+      getScrollOffset: () => scrollOffsetRef.current,
+      scrollBy(distanceY) {
+        const offset = Math.max(0, scrollOffsetRef.current + distanceY);
+        listRef.current?.scrollToOffset({ offset, animated: false });
+      },
+      measureViewport(onMeasure) {
+        viewportRef.current?.measureInWindow((_x, top, _width, height) =>
+          onMeasure({ top, bottom: top + height }),
+        );
+      },
+      revealFocusedInput() {
+        const scrollView = listRef.current?.getNativeScrollRef();
+        (scrollView as KeyboardAwareScrollViewRef | null)?.assureFocusedInputVisible();
+      },
+    };
+  }, [isReducedMotion]);
+}
