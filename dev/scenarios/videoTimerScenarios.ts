@@ -1,5 +1,6 @@
-import type { Reading, Session } from "../../src/domain/study/studySchemas";
+import type { Session } from "../../src/domain/study/studySchemas";
 import { buildStudyTree, type ElementSpec } from "../builders";
+import { buildMarkedElements } from "../buildMarkedElements";
 import { FakeVideoPicker } from "../FakeVideoPicker";
 import { FakeVideoPlayback } from "../FakeVideoPlayback";
 import type { FakeVideoFile } from "../FakeVideoPlayer";
@@ -21,18 +22,6 @@ const MARKS_MS = [
   2_000, 4_210, 10_270, 11_730, 14_180, 16_630, 22_770, 24_160, 25_760, 28_450, 34_400, 36_020,
   38_300, 40_310,
 ];
-
-/** Assigns the readings between consecutive `marksMs` to the named elements in turn. */
-export function buildMarkedElements(names: string[], marksMs: number[]): ElementSpec[] {
-  const readings = marksMs.slice(1).map((videoEndMs, index): Partial<Reading> => {
-    const videoStartMs = marksMs[index] ?? 0;
-    return { videoStartMs, videoEndMs, durationMs: videoEndMs - videoStartMs };
-  });
-  return names.map((name, elementIndex) => ({
-    name,
-    readings: readings.filter((_, index) => index % names.length === elementIndex),
-  }));
-}
 
 function buildScenario(elements: ElementSpec[], session?: Partial<Session>): ReturnType<Scenario> {
   return {
