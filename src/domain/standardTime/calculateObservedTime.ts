@@ -1,24 +1,21 @@
 import type { Reading } from "../study/studySchemas";
-import { memoizeByIdentity } from "./memoizeByIdentity";
 
-interface ObservedTime {
+export interface ObservedTime {
   validReadingCount: number;
   /** The mean of the unflagged readings, or null when there is none. */
   observedSeconds: number | null;
 }
 
-export const calculateObservedTime = memoizeByIdentity(
-  (readings: readonly Reading[]): ObservedTime => {
-    let validReadingCount = 0;
-    let totalMs = 0;
-    for (const reading of readings) {
-      if (reading.flagged) continue;
-      validReadingCount += 1;
-      totalMs += reading.durationMs;
-    }
-    return {
-      validReadingCount,
-      observedSeconds: validReadingCount === 0 ? null : totalMs / (validReadingCount * 1000),
-    };
-  },
-);
+export function calculateObservedTime(readings: readonly Reading[]): ObservedTime {
+  let validReadingCount = 0;
+  let totalMs = 0;
+  for (const reading of readings) {
+    if (reading.flagged) continue;
+    validReadingCount += 1;
+    totalMs += reading.durationMs;
+  }
+  return {
+    validReadingCount,
+    observedSeconds: validReadingCount === 0 ? null : totalMs / (validReadingCount * 1000),
+  };
+}

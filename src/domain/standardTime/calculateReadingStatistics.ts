@@ -1,5 +1,5 @@
 import type { Reading } from "../study/studySchemas";
-import { calculateObservedTime } from "./calculateObservedTime";
+import { calculateObservedTime, type ObservedTime } from "./calculateObservedTime";
 import { findOutliers } from "./findOutliers";
 import { memoizeByIdentity } from "./memoizeByIdentity";
 import type { ReadingStatistics } from "./resultTypes";
@@ -11,8 +11,10 @@ import {
 } from "./sampleSize";
 
 /** Returns the valid readings' sample in seconds, or null below 2 valid readings. */
-function buildSample(readings: readonly Reading[]): Sample | null {
-  const { validReadingCount: count, observedSeconds: mean } = calculateObservedTime(readings);
+function buildSample(
+  readings: readonly Reading[],
+  { validReadingCount: count, observedSeconds: mean }: ObservedTime,
+): Sample | null {
   if (mean === null || count < 2) return null;
 
   let sumOfSquares = 0;
@@ -36,8 +38,9 @@ function getSampleStatus(
 /** Describes how well one element's readings support their mean. */
 export const calculateReadingStatistics = memoizeByIdentity(
   (readings: readonly Reading[]): ReadingStatistics => {
-    const { validReadingCount, observedSeconds } = calculateObservedTime(readings);
-    const sample = buildSample(readings);
+    const observedTime = calculateObservedTime(readings);
+    const { validReadingCount, observedSeconds } = observedTime;
+    const sample = buildSample(readings, observedTime);
     const missingReadingCount =
       sample && sample.count >= MIN_JUDGED_READING_COUNT
         ? Math.max(0, calculateRequiredSampleSize(sample) - sample.count)
