@@ -1,9 +1,17 @@
 import type { Config } from "tailwindcss";
 
 import { COLOR_TOKENS } from "./src/theme/colorTokens";
+import { TEXT_SIZES } from "./src/theme/textSizes";
 
 const colors = Object.fromEntries(
   Object.keys(COLOR_TOKENS.light).map((token) => [token, `var(--${token})`]),
+);
+
+const fontSize = Object.fromEntries(
+  Object.entries(TEXT_SIZES).map(([name, size]): [string, [string, string]] => [
+    name,
+    [`${size.fontSize}px`, `${size.lineHeight}px`],
+  ]),
 );
 
 export default {
@@ -21,17 +29,7 @@ export default {
         semibold: "Inter_600SemiBold",
         bold: "Inter_700Bold",
       },
-      fontSize: {
-        display: ["46px", "54px"],
-        title: ["30px", "36px"],
-        figure: ["24px", "30px"],
-        subtitle: ["20px", "26px"],
-        heading: ["17px", "22px"],
-        body: ["15px", "20px"],
-        secondary: ["13px", "18px"],
-        caption: ["12px", "16px"],
-        input: "16px",
-      },
+      fontSize,
     },
   },
 } satisfies Config;

@@ -1,9 +1,13 @@
-import type { Locator, Page } from "@playwright/test";
+import type { Page } from "@playwright/test";
 
-/** Clicks `button` and answers the file chooser with a file of dev/videos. */
-export async function pickVideoFile(page: Page, button: Locator, fileName: string): Promise<void> {
+/** Clicks the button named `buttonName` and answers the file chooser with a file of dev/videos. */
+export async function pickVideoFile(
+  page: Page,
+  fileName: string,
+  buttonName = "Pick video",
+): Promise<void> {
   const fileChooser = page.waitForEvent("filechooser");
-  await button.click();
+  await clickButtons(page, buttonName);
   await (await fileChooser).setFiles(`dev/videos/${fileName}`);
 }
 
@@ -15,4 +19,8 @@ export async function dragStrip(page: Page, offsetX: number): Promise<void> {
   await page.mouse.down();
   await page.mouse.move(x + width / 2 + offsetX, y + height / 2, { steps: 12 });
   await page.mouse.up();
+}
+
+export async function clickButtons(page: Page, ...names: (string | RegExp)[]): Promise<void> {
+  for (const name of names) await page.getByRole("button", { name, exact: true }).last().click();
 }
