@@ -1,5 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import type { ReactElement } from "react";
+import { type ReactElement, useRef } from "react";
 import { useForm } from "react-hook-form";
 import { z } from "zod";
 
@@ -29,7 +29,11 @@ export function OperationNameForm({
     mode: "onChange",
     defaultValues: { name: initialName },
   });
+  // Validation is asynchronous, so a second press can arrive before the sheet closes.
+  const hasSubmittedRef = useRef(false);
   const submitForm = handleSubmit(({ name }) => {
+    if (hasSubmittedRef.current) return;
+    hasSubmittedRef.current = true;
     closeModal();
     if (name !== initialName) onSubmit(name);
   });

@@ -21,7 +21,7 @@ export function SessionRow({ studyId, session, readingCount }: SessionRowProps):
   const { showDialog } = useModals();
   const { deleteSession } = useAppActions();
   const date = formatter.formatDateTime(session.startedAt);
-  const mode = t(`operations.sessions.modes.${session.mode}`);
+  const mode = t(`readings.modes.${session.mode}`);
   const deleteLabel = t("operations.sessions.delete");
 
   function confirmDeletion(): void {

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useEffect, useEffectEvent, useState } from "react";
+import { useEffect, useState } from "react";
 
 import { MAX_ELEMENTS_PER_OPERATION, MAX_NAME_LENGTH } from "../../domain/study/studyLimits";
 import type { OperationTree } from "../../domain/study/studyTree";
@@ -37,8 +37,7 @@ export function useElementEntry({ operation, elementTrees }: OperationTree): Ele
   }
 
   // Leaving the screen adds the typed element instead of losing it.
-  const submitLatestText = useEffectEvent(submitText);
-  useEffect(() => navigation.addListener("beforeRemove", () => submitLatestText()), [navigation]);
+  useEffect(() => (name ? navigation.addListener("beforeRemove", submitText) : undefined));
 
   return { text, setText, error, submitText };
 }

@@ -51,7 +51,6 @@ export function useListScroller(): ListScroller {
         },
         // The card is not mounted yet. Each attempt mounts more cards.
         onScrollToIndexFailed({ index, averageItemLength }) {
-          if (averageItemLength === 0) return;
           listRef.current?.scrollToOffset({ offset: index * averageItemLength, animated: false });
           revealIndex(index);
         },

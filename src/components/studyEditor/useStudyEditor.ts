@@ -1,5 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useMemo, useState } from "react";
+import { useMemo, useRef, useState } from "react";
 import { type UseFormReturn, useForm } from "react-hook-form";
 import { Keyboard } from "react-native";
 
@@ -44,11 +44,17 @@ export function useStudyEditor({ navigation, route }: ScreenProps<"StudyEditor">
     onChange: (photoUri) => form.setValue("photoUri", photoUri, { shouldDirty: true }),
   });
 
+  // A second press can arrive before the button is rendered as busy.
+  const hasSubmittedRef = useRef(false);
+
   async function saveStudy(fields: StudyFields): Promise<void> {
+    if (hasSubmittedRef.current) return;
+    hasSubmittedRef.current = true;
     let { photoUri } = fields;
     try {
       if (photoUri && photoUri !== study?.photoUri) photoUri = await photos.copyPhoto(photoUri);
     } catch {
+      hasSubmittedRef.current = false;
       showToast({ tone: "danger", message: t("studyEditor.photo.saveFailed") });
       return;
     }
