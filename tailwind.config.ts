@@ -7,13 +7,6 @@ const colors = Object.fromEntries(
   Object.keys(COLOR_TOKENS.light).map((token) => [token, `var(--${token})`]),
 );
 
-const fontSize = Object.fromEntries(
-  Object.entries(TEXT_SIZES).map(([name, size]): [string, [string, string]] => [
-    name,
-    [`${size.fontSize}px`, `${size.lineHeight}px`],
-  ]),
-);
-
 export default {
   content: { relative: true, files: ["./src/**/*.{ts,tsx}", "!./src/**/*.test.*"] },
   presets: [require("nativewind/preset")],
@@ -29,7 +22,7 @@ export default {
         semibold: "Inter_600SemiBold",
         bold: "Inter_700Bold",
       },
-      fontSize,
+      fontSize: TEXT_SIZES,
     },
   },
 } satisfies Config;

@@ -5,10 +5,11 @@ import { TEXT_SIZES } from "../../src/theme/textSizes";
 /** Imitates the system's text size, which a browser does not have. Call it before opening the preview. */
 export async function emulateTextScale(page: Page, textScale: number): Promise<void> {
   const css = Object.entries(TEXT_SIZES)
-    .map(
-      ([name, { fontSize, lineHeight }]) =>
-        `body .text-${name} { font-size: ${fontSize * textScale}px; line-height: ${lineHeight * textScale}px }`,
-    )
+    .map(([name, [fontSize, lineHeight]]) => {
+      const scaledLineHeight =
+        typeof lineHeight === "string" ? `calc(${lineHeight} * ${textScale})` : "normal";
+      return `body .text-${name} { font-size: calc(${fontSize} * ${textScale}); line-height: ${scaledLineHeight} }`;
+    })
     .join("\n");
   page.on("domcontentloaded", () => page.addStyleTag({ content: css }));
 

@@ -1,12 +1,13 @@
-/** The font size and line height, in points, of each `text-*` class. */
+/** The font size and the line height of each `text-*` class. */
 export const TEXT_SIZES = {
-  display: { fontSize: 46, lineHeight: 54 },
-  title: { fontSize: 30, lineHeight: 36 },
-  figure: { fontSize: 24, lineHeight: 30 },
-  subtitle: { fontSize: 20, lineHeight: 26 },
-  heading: { fontSize: 17, lineHeight: 22 },
-  input: { fontSize: 16, lineHeight: 20 },
-  body: { fontSize: 15, lineHeight: 20 },
-  secondary: { fontSize: 13, lineHeight: 18 },
-  caption: { fontSize: 12, lineHeight: 16 },
-};
+  display: ["46px", "54px"],
+  title: ["30px", "36px"],
+  figure: ["24px", "30px"],
+  subtitle: ["20px", "26px"],
+  heading: ["17px", "22px"],
+  body: ["15px", "20px"],
+  secondary: ["13px", "18px"],
+  caption: ["12px", "16px"],
+  // A line height shifts the text of a single-line input on iOS.
+  input: ["16px", {}],
+} satisfies Record<string, [string, string | object]>;
