@@ -1,21 +1,29 @@
+import { clsx } from "clsx";
 import XIcon from "lucide-react-native/icons/x";
 import type { ReactElement } from "react";
-import { ScrollView, View } from "react-native";
+import { ScrollView, useWindowDimensions, View } from "react-native";
 
 import type { ScreenProps } from "../../navigation/routeParams";
+import { AppText } from "../common/AppText";
 import { IconButton } from "../common/IconButton";
+import { Logo } from "../common/Logo";
 import { Screen } from "../common/Screen";
 import { useI18n } from "../common/useI18n";
 import { PaywallActions } from "./PaywallActions";
-import { PaywallIntroduction } from "./PaywallIntroduction";
+import { PaywallBenefits } from "./PaywallBenefits";
 import { PlanPicker } from "./PlanPicker";
 import { SubscriptionConfirmation } from "./SubscriptionConfirmation";
 import { usePaywall } from "./usePaywall";
 
+/** Below this window height, the plans come first so that they are visible without scrolling. */
+const MIN_REGULAR_HEIGHT = 780;
+
 export function PaywallScreen(screenProps: ScreenProps<"Paywall">): ReactElement {
   const { t } = useI18n();
+  const { height, fontScale } = useWindowDimensions();
   const paywall = usePaywall(screenProps);
   const { access } = paywall;
+  const isCompact = height / fontScale < MIN_REGULAR_HEIGHT;
   const closePaywall = (): void => screenProps.navigation.goBack();
 
   if (access.kind === "subscribed") {
@@ -28,15 +36,26 @@ export function PaywallScreen(screenProps: ScreenProps<"Paywall">): ReactElement
 
   return (
     <Screen>
-      <View className="absolute right-3 top-2 z-10 rounded-full bg-background">
+      <View className="absolute right-2 top-2 z-10 rounded-full bg-background">
         <IconButton icon={XIcon} label={t("common.close")} onPress={closePaywall} />
       </View>
-      <ScrollView
-        alwaysBounceVertical={false}
-        contentContainerClassName="grow justify-center gap-5 px-5 pb-3 pt-4"
-      >
-        <PaywallIntroduction access={access} />
-        <PlanPicker paywall={paywall} />
+      <ScrollView alwaysBounceVertical={false}>
+        <View className={clsx("gap-4 px-5 pb-3", isCompact ? "pt-4" : "pt-7")}>
+          {!isCompact && <Logo size={68} />}
+          <View className="gap-1">
+            <AppText role="heading" variant={isCompact ? "figure" : "title"} className="pr-8">
+              {t("paywall.title")}
+            </AppText>
+            <AppText tone="muted">
+              {access.isLocked
+                ? t(`paywall.subtitle.${access.kind}`)
+                : t("paywall.subtitle.trial", { count: access.remainingDayCount })}
+            </AppText>
+          </View>
+          {!isCompact && <PaywallBenefits />}
+          <PlanPicker paywall={paywall} />
+          {isCompact && <PaywallBenefits />}
+        </View>
       </ScrollView>
       <PaywallActions paywall={paywall} />
     </Screen>

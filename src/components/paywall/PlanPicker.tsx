@@ -3,6 +3,7 @@ import { View } from "react-native";
 
 import { calculateAnnualSavingPercent } from "../../domain/entitlement/calculateAnnualSavingPercent";
 import { SUBSCRIPTION_PLANS } from "../../domain/entitlement/subscription";
+import { MISSING_VALUE } from "../../i18n/createFormatter";
 import { AppText } from "../common/AppText";
 import { Card } from "../common/Card";
 import { useI18n } from "../common/useI18n";
@@ -22,7 +23,11 @@ export function PlanPicker({ paywall }: { paywall: Paywall }): ReactElement {
             <AppText variant="heading" tone="muted" className="flex-1">
               {t(`paywall.plans.${plan}`)}
             </AppText>
-            <View className="h-4 w-24 rounded-full bg-inset" />
+            {request.activity ? (
+              <View className="h-4 w-24 rounded-full bg-inset" />
+            ) : (
+              <AppText tone="muted">{MISSING_VALUE}</AppText>
+            )}
           </Card>
         ))}
       </View>

@@ -4,6 +4,7 @@ import type { BillingResult } from "../../platform/BillingService";
 import { useAppStore } from "../../store/appStoreContext";
 import { useServices } from "../common/useServices";
 import { saveSubscriptionStatus } from "./saveSubscriptionStatus";
+import { useTimingAccess } from "./useTimingAccess";
 
 const BILLING_TIMEOUT_MS = 15_000;
 
@@ -41,6 +42,13 @@ export function useBillingRequest(): BillingRequest {
     const timeoutId = setTimeout(() => setRequestState({ notice: "timedOut" }), BILLING_TIMEOUT_MS);
     return () => clearTimeout(timeoutId);
   }, [requestState]);
+
+  // A plan that arrives through a store update supersedes a notice such as "pending".
+  const isSubscribed = useTimingAccess().kind === "subscribed";
+  useEffect(() => {
+    if (!isSubscribed) return;
+    setRequestState((state) => (state.notice && state.notice !== "restored" ? {} : state));
+  }, [isSubscribed]);
 
   const startRequest = useCallback<BillingRequest["startRequest"]>(
     (activity, sendRequest) => {
