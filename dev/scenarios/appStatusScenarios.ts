@@ -1,3 +1,4 @@
+import { buildStudyTree } from "../builders";
 import { buildStoredEntries } from "../buildStoredEntries";
 import { FakeKeyValueStorage } from "../FakeKeyValueStorage";
 import { FakePhotos } from "../FakePhotos";
@@ -43,6 +44,25 @@ export const appStatusScenarios: Record<string, Scenario> = {
     storage.entries.delete("pageCounts");
     storage.isDiskFull = true;
   }),
+  writeFailedInTimer: () => {
+    const studyTree = buildStudyTree({
+      operations: [
+        {
+          id: "operation",
+          name: "Stitch vamp",
+          elements: [{ name: "Pick up and align" }, { name: "Sew" }],
+        },
+      ],
+    });
+    const keyValueStorage = new FakeKeyValueStorage(
+      buildStoredEntries({ studyTrees: [studyTree] }),
+    );
+    keyValueStorage.isDiskFull = true;
+    return {
+      services: { keyValueStorage },
+      routes: [{ name: "LiveTimer", params: { studyId: "study", operationId: "operation" } }],
+    };
+  },
   recordsSkipped: createStorageScenario(({ entries }) => {
     entries.set("readings", entries.get("readings")?.replace('"cycle":1,', '"cycle":null,') ?? "");
   }),

@@ -11,7 +11,7 @@ captureState("app-newer-format", "newerFormat", ({ page, t }) =>
 );
 
 captureState("app-write-failed", "writeFailed", ({ pressButton, t }) =>
-  pressButton(t("common.retry")),
+  pressButton(t("appStatus.writeFailure.retry")),
 );
 
 captureState("app-records-skipped", "recordsSkipped", ({ page, t }) =>
@@ -24,4 +24,16 @@ captureState("app-records-skipped-discard", "recordsSkipped", ({ pressButton, t 
 
 captureState("app-unexpected-error", "unexpectedError", ({ page, t }) =>
   page.getByText(t("appStatus.unexpectedError.title")).waitFor(),
+);
+
+captureState(
+  "app-write-failed-in-timer",
+  "writeFailedInTimer",
+  async ({ page, pressButton, t }) => {
+    await pressButton(t("liveTimer.start"));
+    // A reading under 50 ms is rejected and writes nothing.
+    await page.waitForTimeout(100);
+    await pressButton(new RegExp(t("liveTimer.running.label", { name: ".+", cycle: 1 })));
+    await page.getByText(t("appStatus.writeFailure.message")).last().waitFor();
+  },
 );

@@ -37,7 +37,7 @@ function RetryBanner(): ReactElement {
       tone="danger"
       icon={SaveOffIcon}
       message={message}
-      action={{ label: t("common.retry"), onPress: retryWrite }}
+      action={{ label: t("appStatus.writeFailure.retry"), onPress: retryWrite }}
       className="mx-4 mb-2"
     />
   );

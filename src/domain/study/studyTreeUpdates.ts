@@ -49,7 +49,7 @@ export function replaceReadings(
   );
 
   function getUpdatedElementTree({ element, readings }: ElementTree): ElementTree {
-    const unplacedReadingsById = new Map(
+    const pendingReadingsById = new Map(
       nextReadings
         .filter(({ elementId }) => elementId === element.id)
         .map((reading) => [reading.id, reading]),
@@ -60,11 +60,11 @@ export function replaceReadings(
         ? readings
         : readings.flatMap((reading) => {
             if (!previousIds.has(reading.id)) return reading;
-            const replacement = unplacedReadingsById.get(reading.id);
-            unplacedReadingsById.delete(reading.id);
+            const replacement = pendingReadingsById.get(reading.id);
+            pendingReadingsById.delete(reading.id);
             return replacement ?? [];
           });
-    return { element, readings: keptReadings.concat([...unplacedReadingsById.values()]) };
+    return { element, readings: keptReadings.concat([...pendingReadingsById.values()]) };
   }
 
   return [...elementIds].reduce(
