@@ -1,5 +1,5 @@
 import PlusIcon from "lucide-react-native/icons/plus";
-import { type ReactElement, useRef } from "react";
+import { type ReactElement, useEffect, useRef } from "react";
 import { type TextInput, View } from "react-native";
 
 import { AppTextInput } from "../common/AppTextInput";
@@ -8,6 +8,9 @@ import { FieldError } from "../common/FieldError";
 import { Icon } from "../common/Icon";
 import { useI18n } from "../common/useI18n";
 import type { ElementEntry } from "./useElementEntry";
+
+/** Lets the sheet that added the operation close: Android shows no keyboard under another window. */
+const FOCUS_DELAY_MS = 150;
 
 interface ElementEntryRowProps {
   entry: ElementEntry;
@@ -25,6 +28,12 @@ export function ElementEntryRow({
   const inputRef = useRef<TextInput>(null);
   const hasText = entry.text.trim() !== "";
 
+  useEffect(() => {
+    if (!isAutoFocused) return;
+    const timeoutId = setTimeout(() => inputRef.current?.focus(), FOCUS_DELAY_MS);
+    return () => clearTimeout(timeoutId);
+  }, [isAutoFocused]);
+
   return (
     <View
       className="border-t border-border"
@@ -38,7 +47,6 @@ export function ElementEntryRow({
           ref={inputRef}
           aria-label={t("operations.elements.add")}
           placeholder={t("operations.elements.add")}
-          autoFocus={isAutoFocused}
           value={entry.text}
           onChangeText={entry.setText}
           enterKeyHint="next"

@@ -8,8 +8,8 @@ import type { Viewport } from "./dragGeometry";
 
 /** Lets a newly expanded or mounted card be measured before the list scrolls to it. */
 const LAYOUT_DELAY_MS = 80;
-/** Keeps the end of the previous card visible. */
-const REVEAL_MARGIN = 40;
+/** Keeps the previous card visible. */
+const REVEAL_MARGIN = 80;
 
 export interface ListScroller {
   listRef: RefObject<FlatList<OperationTree> | null>;

@@ -52,7 +52,7 @@ export const StudyCard = memo(function StudyCard({
       >
         <StudyPhoto photoUri={study.photoUri} size={PHOTO_SIZE} />
         <View className="flex-1 gap-0.5">
-          <AppText weight="semibold" numberOfLines={2}>
+          <AppText weight="semibold" numberOfLines={3}>
             {study.title}
           </AppText>
           {details ? (

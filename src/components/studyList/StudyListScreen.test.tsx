@@ -7,10 +7,12 @@ import {
   listButtonLabels,
   performAccessibilityAction,
 } from "../../../dev/testing/accessibilityActions";
-import { timeElements } from "../../../dev/testing/liveTimerActions";
+import { timeElements, touchButton } from "../../../dev/testing/liveTimerActions";
 import { readStoredRecords } from "../../../dev/testing/readStoredRecords";
 import { relaunchApp, renderApp } from "../../../dev/testing/renderApp";
 import { fillField, pressButton } from "../../../dev/testing/userActions";
+
+jest.useFakeTimers();
 
 const PHOTO_URI = "photos/sample-shoe.jpg";
 const TIMED_STUDY = buildStudyTree({
@@ -201,7 +203,7 @@ describe("an unfinished session", () => {
   it("does not re-render the list below the timer on a tap", async () => {
     const services = await renderApp({ studyTrees: [INTERRUPTED_STUDY] });
     await pressButton("Resume, Stitch");
-    await pressButton("Resume");
+    await touchButton("Resume");
     await timeElements(services, 55_000);
 
     expect(await readStoredRecords(services, "readings")).toHaveLength(2);

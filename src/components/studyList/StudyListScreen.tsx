@@ -43,8 +43,9 @@ export function StudyListScreen(): ReactElement {
       label={t("studyList.newStudy")}
       style={list.hasStudies ? FLOATING_BUTTON_STYLE : undefined}
       onPress={() => {
-        // The query would hide the new study.
+        // The query or the scroll position would hide the new study.
         list.setQuery("");
+        scrollToTop();
         navigation.navigate("StudyEditor", {});
       }}
     />
