@@ -7,11 +7,17 @@ import {
   TARGET_PRECISION_PERCENT,
 } from "../domain/standardTime/sampleSize";
 import type { Session } from "../domain/study/studySchemas";
-import type { StudyTree } from "../domain/study/studyTree";
+import type { ElementTree, StudyTree } from "../domain/study/studyTree";
 import type { I18n } from "../i18n/createI18n";
 import { describeElementMarks } from "../i18n/describeResults";
 import { getPaperSize } from "./paperSizes";
-import type { ReportDetail, ReportModel, ReportOperation, ReportSections } from "./reportModel";
+import type {
+  ReportDetail,
+  ReportElement,
+  ReportModel,
+  ReportOperation,
+  ReportSections,
+} from "./reportModel";
 
 export interface ReportRequest {
   studyTree: StudyTree;
@@ -56,18 +62,29 @@ function listOperations(studyTree: StudyTree, i18n: I18n): ReportOperation[] {
     calculateStudyResult(studyTree).bottlenecks.map(({ operation }) => operation.id),
   );
   let elementCount = 0;
+  let readingCount = 0;
+
+  function buildElement(elementTree: ElementTree, sessions: readonly Session[]): ReportElement {
+    const numberedReadings = listNumberedReadings(elementTree, sessions);
+    const precedingReadingCount = readingCount;
+    elementCount += 1;
+    readingCount += numberedReadings.length;
+    return {
+      elementNumber: elementCount,
+      precedingReadingCount,
+      result: calculateElementResult(elementTree, study),
+      marks: describeElementMarks(elementTree, i18n),
+      numberedReadings,
+    };
+  }
+
   return operationTrees.map((operationTree, operationIndex) => {
     const { operation, elementTrees, sessions } = operationTree;
     return {
       operationNumber: operationIndex + 1,
       result: calculateOperationResult(operationTree, study),
       isBottleneck: bottleneckIds.has(operation.id),
-      elements: elementTrees.map((elementTree) => ({
-        elementNumber: ++elementCount,
-        result: calculateElementResult(elementTree, study),
-        marks: describeElementMarks(elementTree, i18n),
-        numberedReadings: listNumberedReadings(elementTree, sessions),
-      })),
+      elements: elementTrees.map((elementTree) => buildElement(elementTree, sessions)),
       sessionTitlesById: new Map(
         sessions.map((session) => [session.id, describeSession(session, i18n)]),
       ),

@@ -15,6 +15,8 @@ export type ReportSections = Record<ReportSection, boolean>;
 export interface ReportElement {
   /** 1-based and unique in the study. Formulas match on it, because names act as wildcards. */
   elementNumber: number;
+  /** The readings of all earlier elements in the study. */
+  precedingReadingCount: number;
   result: ElementResult;
   marks: readonly ElementMark[];
   numberedReadings: readonly NumberedReading[];

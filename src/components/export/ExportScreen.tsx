@@ -31,7 +31,7 @@ function ExportForm({ studyTree }: { studyTree: StudyTree }): ReactElement {
   const { t } = useI18n();
   const [format, setFormat] = useState<ReportFormat>("pdf");
   const sectionsState = useReportSections(studyTree);
-  const { fileName, status, exportReport } = useReportExport(
+  const { fileName, status, startExport } = useReportExport(
     studyTree,
     format,
     sectionsState.sections,
@@ -54,7 +54,7 @@ function ExportForm({ studyTree }: { studyTree: StudyTree }): ReactElement {
             label={t(status.state === "failed" ? "common.retry" : "export.createAndShare")}
             isBusy={isRunning}
             disabled={!hasSection}
-            onPress={exportReport}
+            onPress={startExport}
           />
         </View>
       }

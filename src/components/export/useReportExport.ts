@@ -25,7 +25,8 @@ export type ExportStatus =
 interface ReportExport {
   fileName: string;
   status: ExportStatus;
-  exportReport(): Promise<void>;
+  /** Does nothing while an export is running. `status` reports the outcome. */
+  startExport(): void;
 }
 
 export function useReportExport(
@@ -87,5 +88,5 @@ export function useReportExport(
     }
   }
 
-  return { fileName, status, exportReport };
+  return { fileName, status, startExport: () => void exportReport() };
 }

@@ -34,6 +34,7 @@ h3 { font-size: 9pt; padding: 12pt 0 2pt; }
 h3 span, .muted, dt { font-weight: normal; color: var(--muted); }
 .block { break-inside: avoid; page-break-inside: avoid; }
 .overview { min-height: ${Math.floor((heightPt - 2 * marginPt) / WEBKIT_PRINT_SCALE) - FOOTER_HEIGHT_PT}pt; }
+.overview + .block { break-after: page; page-break-after: always; }
 .notes { white-space: pre-wrap; }
 
 .badge { display: inline-block; padding: 1pt 5pt; border-radius: 8pt; font-size: 7pt; font-weight: 600; vertical-align: 1pt; white-space: nowrap; }

@@ -2,7 +2,6 @@ import type { I18n } from "../../i18n/createI18n";
 import type { ReportElement, ReportModel, ReportOperation } from "../reportModel";
 import type { Cell, Row, Sheet } from "../xlsx/sheetTypes";
 import { quoteSheetName } from "../xlsx/writeCellArchive";
-import { getReadingsSheetReferences } from "./buildReadingsSheet";
 import {
   buildFormulaCell,
   buildInputCell,
@@ -10,7 +9,9 @@ import {
   buildTimeFigure,
   fitColumnWidths,
   guardFormula,
+  HALF_UP_FACTOR,
 } from "./cells";
+import { getReadingsColumnReference } from "./readingsSheetLayout";
 
 /** In the order of the cells of `buildHeaderRow` and `buildElementRow`. */
 const ELEMENT_COLUMNS = {
@@ -80,8 +81,9 @@ function buildElementRow(
   { elementNumber, result, marks }: ReportElement,
   rowNumber: number,
   defaults: DefaultReferences,
-  { sections, i18n }: ReportModel,
+  model: ReportModel,
 ): Row {
+  const { sections, i18n } = model;
   const { element } = result;
   const { timeDisplay } = i18n.formatter;
   const getCell = (column: ElementColumn): string => `${ELEMENT_COLUMNS[column]}${rowNumber}`;
@@ -91,9 +93,8 @@ function buildElementRow(
       guardFormula(`ISNUMBER(${getCell(source)})`, `${getCell(source)}*${factor}`),
     );
 
-  const readingsSheet = getReadingsSheetReferences(i18n);
-  const times = readingsSheet.getColumn("time");
-  const validCriteria = `${readingsSheet.getColumn("elementNumber")},${getCell("elementNumber")},${readingsSheet.getColumn("flag")},"<>1",${times},">0"`;
+  const times = getReadingsColumnReference("time", model);
+  const validCriteria = `${getReadingsColumnReference("elementNumber", model)},${getCell("elementNumber")},${getReadingsColumnReference("flag", model)},"<>1",${times},">0"`;
   const observedFigure = buildTimeFigure(result.observedSeconds, timeDisplay);
 
   return [
@@ -109,11 +110,18 @@ function buildElementRow(
     sections.readings
       ? buildFormulaCell(
           observedFigure,
-          guardFormula(`${getCell("validCount")}>0`, `AVERAGEIFS(${times},${validCriteria})`),
+          guardFormula(
+            `${getCell("validCount")}>0`,
+            `AVERAGEIFS(${times},${validCriteria})*${HALF_UP_FACTOR}`,
+          ),
         )
       : buildInputCell(observedFigure),
     buildFactorCell(result.ratingPercent, element.rating === undefined, defaults.rating),
-    buildDerivedCell(result.normalSeconds, "observed", `${getCell("rating")}/100`),
+    buildDerivedCell(
+      result.normalSeconds,
+      "observed",
+      `${getCell("rating")}/100*${HALF_UP_FACTOR}`,
+    ),
     buildFactorCell(result.allowancePercent, element.allowance === undefined, defaults.allowance),
     buildDerivedCell(result.standardSeconds, "normal", `(100+${getCell("allowance")})/100`),
     { value: element.occurrenceCount ?? 1, style: "input" },

@@ -9,6 +9,7 @@ import {
   buildTextCell,
   buildTimeFigure,
   guardFormula,
+  QUOTIENT_HALF_UP_FACTOR,
   quoteFormulaText,
 } from "./cells";
 
@@ -106,7 +107,7 @@ function buildOperationRow(
     ),
     buildFormulaCell(
       buildOutputFigure(result.outputPerHour),
-      guardFormula(isTimed, `60/${minutes}`),
+      guardFormula(isTimed, `60/${minutes}*${QUOTIENT_HALF_UP_FACTOR}`),
     ),
     {
       value: result.unitsPerCycle,

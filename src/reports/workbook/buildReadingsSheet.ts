@@ -1,29 +1,10 @@
-import type { I18n } from "../../i18n/createI18n";
-import type { ReportModel } from "../reportModel";
-import type { Row, Sheet } from "../xlsx/sheetTypes";
-import { quoteSheetName } from "../xlsx/writeCellArchive";
+import type { ReportElement, ReportModel, ReportOperation } from "../reportModel";
+import type { Cell, Row, Sheet } from "../xlsx/sheetTypes";
+import { buildChartSourceCells } from "./buildChartSourceCells";
 import { buildInputCell, buildTextCell, buildTimeFigure, fitColumnWidths } from "./cells";
+import { getReadingsSheetName, READING_COLUMNS } from "./readingsSheetLayout";
 
-const READING_COLUMNS = { elementNumber: "A", time: "G", flag: "H" };
-
-type ReadingColumn = keyof typeof READING_COLUMNS;
-
-interface ReadingsSheetReferences {
-  /** A whole column, so that a formula includes the rows that a user adds. */
-  getColumn(column: ReadingColumn): string;
-  /** `readingIndex` is zero-based, over all of the study's readings. */
-  getCell(column: ReadingColumn, readingIndex: number): string;
-}
-
-export function getReadingsSheetReferences({ t }: I18n): ReadingsSheetReferences {
-  const sheetName = quoteSheetName(t("report.sheets.readings"));
-  return {
-    getColumn: (column) => `${sheetName}!$${READING_COLUMNS[column]}:$${READING_COLUMNS[column]}`,
-    getCell: (column, readingIndex) => `${sheetName}!${READING_COLUMNS[column]}${readingIndex + 2}`,
-  };
-}
-
-function buildHeaderRow({ t, formatter }: I18n): Row {
+function buildHeaderRow({ i18n: { t, formatter } }: ReportModel): Row {
   return [
     buildTextCell(t("report.columns.elementNumber"), "numberHeader"),
     buildTextCell(t("report.columns.operation"), "textHeader"),
@@ -36,32 +17,50 @@ function buildHeaderRow({ t, formatter }: I18n): Row {
   ];
 }
 
-/** One row per reading from row 2, ordered by element and then by reading number. */
-export function buildReadingsSheet({ operations, i18n }: ReportModel): Sheet {
-  const rows = [buildHeaderRow(i18n)];
-  for (const { result: operationResult, elements, sessionTitlesById } of operations) {
-    for (const { elementNumber, result, numberedReadings } of elements) {
-      for (const { reading, readingNumber } of numberedReadings) {
-        rows.push([
-          { value: elementNumber, style: "number" },
-          buildTextCell(operationResult.operation.name),
-          buildTextCell(result.element.name),
-          buildTextCell(sessionTitlesById.get(reading.sessionId) ?? ""),
-          { value: reading.cycle, style: "number" },
-          { value: readingNumber, style: "number" },
-          buildInputCell(buildTimeFigure(reading.durationMs / 1000, i18n.formatter.timeDisplay)),
-          { value: Number(reading.flagged), style: "input" },
-        ]);
-      }
-    }
-  }
+function buildElementRows(
+  operation: ReportOperation,
+  element: ReportElement,
+  { sections, i18n }: ReportModel,
+): Row[] {
+  const numberCell: Cell = { value: element.elementNumber, style: "number" };
+  const operationCell = buildTextCell(operation.result.operation.name);
+  const elementCell = buildTextCell(element.result.element.name);
+  return element.numberedReadings.map((numberedReading) => {
+    const { reading, readingNumber } = numberedReading;
+    const sessionTitle = operation.sessionTitlesById.get(reading.sessionId) ?? "";
+    return [
+      numberCell,
+      operationCell,
+      elementCell,
+      sections.readings ? buildTextCell(sessionTitle) : undefined,
+      { value: reading.cycle, style: "number" },
+      { value: readingNumber, style: "number" },
+      buildInputCell(buildTimeFigure(reading.durationMs / 1000, i18n.formatter.timeDisplay)),
+      { value: Number(reading.flagged), style: "input" },
+      ...(sections.chart
+        ? buildChartSourceCells(element, numberedReading, i18n.formatter.timeDisplay)
+        : []),
+    ];
+  });
+}
+
+/** One row per reading. Without the readings section it is hidden, and serves only the charts. */
+export function buildReadingsSheet(model: ReportModel): Sheet {
+  const headerRow = buildHeaderRow(model);
+  const readingRows = model.operations.flatMap((operation) =>
+    operation.elements.flatMap((element) => buildElementRows(operation, element, model)),
+  );
+  const rows = [headerRow, ...readingRows];
   const { flag } = READING_COLUMNS;
   const lastRowNumber = Math.max(rows.length, 2);
   return {
-    name: i18n.t("report.sheets.readings"),
+    name: getReadingsSheetName(model),
     rows,
-    columnWidths: fitColumnWidths(rows),
+    columnWidths: fitColumnWidths(rows).map((width, index) =>
+      index < headerRow.length ? width : 0,
+    ),
     frozenRowCount: 1,
+    isHidden: !model.sections.readings,
     highlight: { range: `A2:${flag}${lastRowNumber}`, formula: `$${flag}2=1` },
     flagRange: `${flag}2:${flag}${lastRowNumber}`,
   };

@@ -123,7 +123,7 @@ export function buildSummarySheet(model: ReportModel): SummarySheet {
     addTextSection(
       builder,
       t("report.formulas.title"),
-      [...model.formulas, t("report.formulas.inputs")],
+      [...model.formulas, t("report.formulas.inputs"), t("report.formulas.rounding")],
       "label",
     );
     addTextSection(builder, t("report.marks.title"), model.markExplanations, "label");

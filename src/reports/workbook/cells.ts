@@ -16,9 +16,18 @@ export interface Figure {
   numberFormat: string;
 }
 
-const CACHED_DIGIT_COUNT = 14;
+/**
+ * A float result can fall just short of an exact half, such as 0.40249999999999997 for 0.4025, and
+ * LibreOffice then rounds it down. This factor lifts the observed and normal times, and so all that
+ * is derived from them. ROUND cannot do that: its error would spoil the halves in later formulas.
+ */
+export const HALF_UP_FACTOR = "(1+1E-13)";
+/** For a quotient whose divisor includes `HALF_UP_FACTOR`. */
+export const QUOTIENT_HALF_UP_FACTOR = "(1+1E-12)";
+
+const STORED_DIGIT_COUNT = 14;
 const MIN_COLUMN_WIDTH = 8;
-const MAX_COLUMN_WIDTH = 48;
+const MAX_COLUMN_WIDTH = 38;
 const COLUMN_PADDING = 4;
 
 export function quoteFormulaText(text: string): string {
@@ -32,6 +41,11 @@ export function guardFormula(condition: string, formula: string): string {
 
 function buildFigure(value: number | null, decimalCount: number): Figure {
   return { value, numberFormat: `0.${"0".repeat(decimalCount)}` };
+}
+
+/** Without its float error, a stored 13.915 shows as 13.92 in a viewer that does not recalculate. */
+function toCellValue(value: number | null): Cell["value"] {
+  return value === null ? MISSING_VALUE : Number(value.toPrecision(STORED_DIGIT_COUNT));
 }
 
 export function buildTimeFigure(seconds: number | null, timeDisplay: TimeDisplay): Figure {
@@ -52,7 +66,7 @@ export function buildOutputFigure(outputPerHour: number | null): Figure {
 }
 
 export function buildInputCell({ value, numberFormat }: Figure): Cell {
-  return { value: value ?? MISSING_VALUE, numberFormat, style: "input" };
+  return { value: toCellValue(value), numberFormat, style: "input" };
 }
 
 export function buildFormulaCell(
@@ -60,10 +74,7 @@ export function buildFormulaCell(
   formula: string,
   style: CellStyleName = "number",
 ): Cell {
-  // Without its float error, a cached 13.915 shows as 13.92 in a viewer that does not recalculate.
-  const cachedValue =
-    value === null ? MISSING_VALUE : Number(value.toPrecision(CACHED_DIGIT_COUNT));
-  return { value: cachedValue, numberFormat, formula, style };
+  return { value: toCellValue(value), numberFormat, formula, style };
 }
 
 export function buildTextCell(text: string, style: CellStyleName = "text"): Cell {

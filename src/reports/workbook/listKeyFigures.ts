@@ -8,6 +8,7 @@ import {
   buildOutputFigure,
   type Figure,
   guardFormula,
+  QUOTIENT_HALF_UP_FACTOR,
   quoteFormulaText,
 } from "./cells";
 
@@ -36,7 +37,7 @@ export function listKeyFigures(
         value: result.balancePercent === null ? null : result.balancePercent / 100,
         numberFormat: "0.0%",
       },
-      `SUM(${minutes})/(ROWS(${minutes})*MAX(${minutes}))`,
+      `SUM(${minutes})/(ROWS(${minutes})*MAX(${minutes}))*${QUOTIENT_HALF_UP_FACTOR}`,
     ),
   };
   return [
@@ -56,7 +57,7 @@ export function listKeyFigures(
       label: `${t(isLine ? "results.lineOutput" : "results.output")} (${formatter.formatOutputLabel(study.unit)})`,
       cell: buildCell(
         buildOutputFigure(result.bottlenecks[0]?.outputPerHour ?? null),
-        `60/MAX(${minutes})`,
+        `60/MAX(${minutes})*${QUOTIENT_HALF_UP_FACTOR}`,
       ),
     },
     {

@@ -1,6 +1,6 @@
 import type { ReportModel } from "../reportModel";
 import { writeXlsxFile } from "../xlsx/writeXlsxFile";
-import { buildChartSheets } from "./buildChartSheets";
+import { buildChartsSheet } from "./buildChartsSheet";
 import { buildElementsSheet } from "./buildElementsSheet";
 import { buildReadingsSheet } from "./buildReadingsSheet";
 import { buildSummarySheet } from "./buildSummarySheet";
@@ -12,8 +12,8 @@ export function writeWorkbook(model: ReportModel): Uint8Array {
   const sheets = [
     summary.sheet,
     ...(sections.summary ? [buildElementsSheet(model, summary.defaults)] : []),
-    ...(sections.readings ? [buildReadingsSheet(model)] : []),
-    ...(sections.chart ? buildChartSheets(model) : []),
+    ...(sections.readings || sections.chart ? [buildReadingsSheet(model)] : []),
+    ...(sections.chart ? [buildChartsSheet(model)] : []),
   ];
   return writeXlsxFile(sheets, model.study.title, model.paperSize);
 }

@@ -1,9 +1,15 @@
+import { strFromU8, strToU8 } from "fflate";
+
 import { joinMarkup } from "../markup";
 import type { PaperSize } from "../paperSizes";
 import { REPORT_COLORS } from "../reportColors";
 import type { Sheet } from "./sheetTypes";
 
 const PAPER_SIZE_IDS: Record<PaperSize, number> = { a4: 9, letter: 1 };
+const FIT_TO_PAGE_XML = '<sheetPr><pageSetUpPr fitToPage="1"/></sheetPr>';
+const END_TAG = "</worksheet>";
+/** Covers everything that xlsx writes up to the `<cols>` tag. */
+const MAX_HEAD_BYTE_COUNT = 1_024;
 
 function renderSheetViews({ frozenRowCount }: Sheet): string {
   const pane = `<pane ySplit="${frozenRowCount}" topLeftCell="A${frozenRowCount + 1}" activePane="bottomLeft" state="frozen"/>`;
@@ -32,11 +38,28 @@ function renderTrailingElements(sheet: Sheet, paperSize: PaperSize): string {
     .join("");
 }
 
-/** Adds what xlsx cannot write to a sheet's XML: panes, conditional formats, page setup and drawings. */
-export function addSheetOptions(sheetXml: string, sheet: Sheet, paperSize: PaperSize): string {
-  // Replacer functions keep the "$" of a cell reference from being read as a substitution pattern.
-  return sheetXml
-    .replace("<dimension", '<sheetPr><pageSetUpPr fitToPage="1"/></sheetPr><dimension')
-    .replace(/<sheetViews>.*?<\/sheetViews>/, () => renderSheetViews(sheet))
-    .replace("</worksheet>", (endTag) => renderTrailingElements(sheet, paperSize) + endTag);
+/**
+ * Adds what xlsx cannot write to a sheet's XML: panes, conditional formats, page setup and drawings.
+ * Only the two ends change, so the megabytes of cells between them are not decoded.
+ */
+export function addSheetOptions(
+  sheetBytes: Uint8Array,
+  sheet: Sheet,
+  paperSize: PaperSize,
+): Uint8Array {
+  // Latin-1 keeps string indexes equal to byte offsets.
+  const startXml = strFromU8(sheetBytes.subarray(0, MAX_HEAD_BYTE_COUNT), true);
+  const head = strToU8(
+    startXml
+      .slice(0, startXml.indexOf("<sheetViews>"))
+      .replace("<dimension", `${FIT_TO_PAGE_XML}<dimension`) + renderSheetViews(sheet),
+  );
+  const body = sheetBytes.subarray(startXml.indexOf("<cols>"), -END_TAG.length);
+  const tail = strToU8(renderTrailingElements(sheet, paperSize) + END_TAG);
+
+  const bytes = new Uint8Array(head.length + body.length + tail.length);
+  bytes.set(head);
+  bytes.set(body, head.length);
+  bytes.set(tail, head.length + body.length);
+  return bytes;
 }

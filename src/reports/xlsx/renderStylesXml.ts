@@ -10,11 +10,12 @@ interface CellStyle {
   hasBorder?: boolean;
   horizontal?: "left" | "right";
   vertical?: "top";
+  isSingleLine?: boolean;
 }
 
 const HEADER: CellStyle = { isBold: true, color: "ffffff", fill: REPORT_COLORS.text };
 const TEXT: CellStyle = { hasBorder: true, horizontal: "left" };
-const NUMBER: CellStyle = { hasBorder: true, horizontal: "right" };
+const NUMBER: CellStyle = { hasBorder: true, horizontal: "right", isSingleLine: true };
 
 const CELL_STYLES = {
   title: { fontSizePt: 18, isBold: true, horizontal: "left" },
@@ -69,7 +70,7 @@ function renderCellXf({ style: styleName, numberFormat }: CellFormat, index: num
   return (
     `<xf numFmtId="${numberFormatId}" fontId="${index + 1}" fillId="${fillId}" borderId="${style.hasBorder ? 1 : 0}" xfId="0"` +
     ' applyNumberFormat="1" applyFont="1" applyFill="1" applyBorder="1" applyAlignment="1">' +
-    `<alignment horizontal="${style.horizontal}" vertical="${style.vertical ?? "center"}" wrapText="1" indent="1"/></xf>`
+    `<alignment horizontal="${style.horizontal}" vertical="${style.vertical ?? "center"}" wrapText="${style.isSingleLine ? 0 : 1}" indent="1"/></xf>`
   );
 }
 

@@ -77,6 +77,7 @@ export function writeCellArchive(sheets: readonly Sheet[], title: string): CellA
         : [],
     ),
   };
-  const archive: ArrayBuffer = write(workbook, { type: "array", ignoreEC: false });
-  return { parts: unzipSync(new Uint8Array(archive)), cellFormats: [...cellFormatsByKey.values()] };
+  // Without Node's Buffer, the "buffer" type is a Uint8Array. The "array" type copies it twice.
+  const archive: Uint8Array = write(workbook, { type: "buffer", ignoreEC: false });
+  return { parts: unzipSync(archive), cellFormats: [...cellFormatsByKey.values()] };
 }

@@ -8,11 +8,14 @@ import { renderStylesXml } from "./renderStylesXml";
 import type { Sheet } from "./sheetTypes";
 import { writeCellArchive } from "./writeCellArchive";
 
-/** `editXml` may insert ASCII only: the part is read as Latin-1, which skips UTF-8 decoding. */
-function editPart(parts: ArchiveParts, path: string, editXml: (xml: string) => string): void {
+function readPart(parts: ArchiveParts, path: string): Uint8Array {
   const bytes = parts[path];
   if (!bytes) throw new Error(`The workbook archive has no part at path "${path}"`);
-  parts[path] = strToU8(editXml(strFromU8(bytes, true)), true);
+  return bytes;
+}
+
+function insertBeforeTag(parts: ArchiveParts, path: string, tag: string, xml: string): void {
+  parts[path] = strToU8(strFromU8(readPart(parts, path)).replace(tag, xml + tag));
 }
 
 export function writeXlsxFile(
@@ -26,18 +29,14 @@ export function writeXlsxFile(
   let contentTypes = "";
   sheets.forEach((sheet, sheetIndex) => {
     const sheetNumber = sheetIndex + 1;
-    editPart(parts, `xl/worksheets/sheet${sheetNumber}.xml`, (xml) =>
-      addSheetOptions(xml, sheet, paperSize),
-    );
+    const sheetPath = `xl/worksheets/sheet${sheetNumber}.xml`;
+    parts[sheetPath] = addSheetOptions(readPart(parts, sheetPath), sheet, paperSize);
     if (sheet.drawings?.length) contentTypes += addDrawingParts(parts, sheetNumber, sheet.drawings);
   });
-  editPart(parts, "[Content_Types].xml", (xml) =>
-    xml.replace("</Types>", `${contentTypes}</Types>`),
-  );
+  insertBeforeTag(parts, "[Content_Types].xml", "</Types>", contentTypes);
   // A sheet view refers to workbook view 0, which xlsx omits.
-  editPart(parts, "xl/workbook.xml", (xml) =>
-    xml.replace("<sheets>", "<bookViews><workbookView/></bookViews><sheets>"),
-  );
+  insertBeforeTag(parts, "xl/workbook.xml", "<sheets>", "<bookViews><workbookView/></bookViews>");
 
-  return zipSync(parts, { level: 1 });
+  // Without a JIT compiler, even the fastest deflate level takes longer than everything above.
+  return zipSync(parts, { level: 0 });
 }
