@@ -18,8 +18,18 @@ const MIN_REGULAR_WINDOW_HEIGHT = 720;
 const MAX_SHORT_NAME_LENGTH = 20;
 
 const METRICS = {
-  regular: { clockFontSize: 96, longNameVariant: "figure", nameLineCount: 3 },
-  compact: { clockFontSize: 54, longNameVariant: "heading", nameLineCount: 2 },
+  regular: {
+    clockFontSize: 96,
+    shortNameVariant: "title",
+    longNameVariant: "figure",
+    nameLineCount: 3,
+  },
+  compact: {
+    clockFontSize: 54,
+    shortNameVariant: "figure",
+    longNameVariant: "heading",
+    nameLineCount: 2,
+  },
 } as const;
 
 interface ElementReadoutProps {
@@ -39,7 +49,9 @@ export function ElementReadout({ liveTimer, cursor }: ElementReadoutProps): Reac
     const elementTree = selectOperationTree(appState, timer)?.elementTrees[elementIndex];
     return elementTree ? calculateObservedTime(elementTree.readings).observedSeconds : null;
   });
-  const metrics = METRICS[height / fontScale < MIN_REGULAR_WINDOW_HEIGHT ? "compact" : "regular"];
+  const isCompact = height / fontScale < MIN_REGULAR_WINDOW_HEIGHT;
+  const metrics = isCompact ? METRICS.compact : METRICS.regular;
+  const isStarted = state.interval.startMs !== null;
   const tone = status === "running" ? "onAccent" : "text";
   const secondaryTone = status === "running" ? "onAccent" : "muted";
 
@@ -64,7 +76,9 @@ export function ElementReadout({ liveTimer, cursor }: ElementReadoutProps): Reac
       </View>
       <View className="flex-1 items-center justify-center overflow-hidden">
         <AppText
-          variant={name.length > MAX_SHORT_NAME_LENGTH ? metrics.longNameVariant : "title"}
+          variant={
+            name.length > MAX_SHORT_NAME_LENGTH ? metrics.longNameVariant : metrics.shortNameVariant
+          }
           weight="bold"
           tone={tone}
           numberOfLines={metrics.nameLineCount}
@@ -73,13 +87,15 @@ export function ElementReadout({ liveTimer, cursor }: ElementReadoutProps): Reac
         >
           {name}
         </AppText>
-        <RunningClock
-          stopwatch={stopwatch}
-          startMs={state.interval.startMs}
-          tone={secondaryTone}
-          maxWidth={width - HORIZONTAL_INSET}
-          maxFontSize={metrics.clockFontSize}
-        />
+        {(isStarted || !isCompact) && (
+          <RunningClock
+            stopwatch={stopwatch}
+            startMs={state.interval.startMs}
+            tone={secondaryTone}
+            maxWidth={width - HORIZONTAL_INSET}
+            maxFontSize={metrics.clockFontSize}
+          />
+        )}
         {state.interval.isFlagged ? (
           <View className="flex-row items-center gap-1.5 rounded-full bg-dangerSurface px-3 py-0.5">
             <Icon icon={FlagIcon} size={14} isFilled />
@@ -88,7 +104,7 @@ export function ElementReadout({ liveTimer, cursor }: ElementReadoutProps): Reac
             </AppText>
           </View>
         ) : (
-          state.interval.startMs !== null && (
+          isStarted && (
             <AppText weight="medium" tone={secondaryTone} isTabular className="min-h-5">
               {meanSeconds !== null &&
                 t("liveTimer.mean", { time: formatter.formatTimeWithUnit(meanSeconds) })}

@@ -16,7 +16,7 @@ import { useServices } from "../common/useServices";
 import type { TouchDownHandler } from "../timer/TouchDownPressable";
 import { type TimerSession, useTimerSession } from "../timer/useTimerSession";
 
-export type LiveTimerStatus = "ready" | "restored" | "running" | "paused";
+type LiveTimerStatus = "ready" | "restored" | "running" | "paused";
 
 export interface LiveTimer {
   timer: TimerSession;

@@ -1,5 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useRef, useState } from "react";
 import { useForm } from "react-hook-form";
 import { View } from "react-native";
 import { z } from "zod";
@@ -40,6 +40,7 @@ export function AddElementForm({
     (state) => selectOperationTree(state, { studyId, operationId })?.elementTrees.length ?? 0,
   );
   const [addedName, setAddedName] = useState<string | null>(null);
+  const submittedElementCountRef = useRef<number | null>(null);
   const { control, handleSubmit, reset, setFocus } = useForm({
     defaultValues: { name: "", frequencyN: "1" },
     resolver: zodResolver(
@@ -51,9 +52,12 @@ export function AddElementForm({
   });
 
   function createSubmitHandler(onAdded: (element: WorkElement) => void): () => void {
-    return handleSubmit((fields) =>
-      onAdded(addElement(studyId, operationId, { ...fields, excluded: false })),
-    );
+    return handleSubmit((fields) => {
+      // A double press submits twice before the next render.
+      if (submittedElementCountRef.current === elementCount) return;
+      submittedElementCountRef.current = elementCount;
+      onAdded(addElement(studyId, operationId, { ...fields, excluded: false }));
+    });
   }
 
   const addAndClose = createSubmitHandler(closeModal);

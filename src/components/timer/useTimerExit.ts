@@ -32,20 +32,24 @@ export function useTimerExit(
     return element ? t("timer.finished.unfinishedElement", { name: element.name }) : null;
   }
 
-  async function finish(): Promise<void> {
-    if (isFinishedRef.current) return;
-    isFinishedRef.current = true;
-    const count = timingStore.getState().readings.length;
-    const unfinishedNote = describeUnfinishedElement();
-    controller.finishSession();
-    hideToast();
-    navigation.dispatch(StackActions.replace("Results", { studyId, operationId }));
-
+  async function showSummaryAfterWrite(
+    count: number,
+    unfinishedNote: string | null,
+  ): Promise<void> {
     // After a failed write, the screen's banner says so and offers Retry.
     const isWritten = await waitForFlush();
     const summary = count === 0 ? t("timer.finished.empty") : t("timer.finished.saved", { count });
     const message = [isWritten && summary, unfinishedNote].filter(Boolean).join(" ");
     if (message) showToast({ message });
+  }
+
+  function finish(): void {
+    if (isFinishedRef.current) return;
+    isFinishedRef.current = true;
+    controller.finishSession();
+    hideToast();
+    void showSummaryAfterWrite(timingStore.getState().readings.length, describeUnfinishedElement());
+    navigation.dispatch(StackActions.replace("Results", { studyId, operationId }));
   }
 
   usePreventRemove(hasActions, ({ data }) => {

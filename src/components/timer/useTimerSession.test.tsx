@@ -1,4 +1,4 @@
-import { act, fireEventAsync, screen } from "@testing-library/react-native";
+import { act, fireEvent, fireEventAsync, screen } from "@testing-library/react-native";
 
 import {
   advanceTimers,
@@ -67,7 +67,7 @@ describe("Finish", () => {
     await pressButton("Finish");
 
     expect(screen.queryByText(/reading saved/)).toBeNull();
-    expect(screen.getByRole("button", { name: "Try again" })).toBeOnTheScreen();
+    expect(screen.getByRole("button", { name: "Retry" })).toBeOnTheScreen();
   });
 
   it("keeps no session without readings", async () => {
@@ -152,6 +152,19 @@ describe("adding an element", () => {
     await timeElements(services, 9_000);
 
     expect(screen.getByRole("button", { name: "End B, cycle 1" })).toBeOnTheScreen();
+  });
+
+  it("adds one element on a double press", async () => {
+    const services = await renderLiveTimer();
+    await pressButton("Add element");
+    await fillField("Element name", "C");
+    const addButton = screen.getByRole("button", { name: "Add" });
+    await act(async () => {
+      fireEvent.press(addButton);
+      fireEvent.press(addButton);
+    });
+
+    expect(JSON.parse(services.keyValueStorage.entries.get("elements"))).toHaveLength(3);
   });
 
   it("names the frequency's range and keeps what was typed", async () => {

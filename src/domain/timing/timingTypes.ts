@@ -2,7 +2,7 @@ import type { Reading } from "../study/studySchemas";
 import type { ElementSequence, SequenceCursor } from "./elementSequence";
 
 /** The element in progress. Positions are running time (live) or playback position (video). */
-export interface RunningInterval {
+interface RunningInterval {
   /** Null until the first mark. */
   startMs: number | null;
   /** Null stands for the start of the sequence. Read it through `getTimingCursor`. */
@@ -70,7 +70,7 @@ export interface TimingContext {
   date: Date;
 }
 
-export type TimingRejection =
+type TimingRejection =
   | "noElements"
   | "beforeLastMark"
   | "tooShort"
