@@ -12,7 +12,7 @@ timecode="drawtext=font=monospace:text='%{pts\:hms}':fontcolor=white@0.8:fontsiz
 encode_video() {
   local output_file=$1 frame_rate=$2 quality=$3
   shift 3
-  ffmpeg -v error -y "$@" -r "$frame_rate" -c:v libx264 -preset medium -crf "$quality" \
+  ffmpeg -nostdin -v error -y "$@" -r "$frame_rate" -c:v libx264 -preset medium -crf "$quality" \
     -g $((frame_rate * 10)) -sc_threshold 0 -pix_fmt yuv420p -movflags +faststart -an "$output_file"
 }
 
@@ -37,9 +37,9 @@ encode_video portrait.mp4 30 31 -t 26 -i line3-vamp.mp4 -vf "crop=244:432:240:0,
 
 # frames-<rate>fps.mp4: 12 columns spell the frame index in binary, least significant bit on the left.
 for frame_rate in 24 30 60; do
-  encode_video "frames-${frame_rate}fps.mp4" "$frame_rate" 34 -f lavfi \
+  encode_video "frames-${frame_rate}fps.mp4" "$frame_rate" 27 -f lavfi \
     -i "color=size=12x2:rate=$frame_rate:duration=20,format=gray" \
-    -vf "geq=lum='255*mod(floor(N/pow(2,X)),2)',scale=192:64:flags=neighbor,pad=192:112:0:48,$timecode"
+    -vf "geq=lum='255*mod(floor(N/pow(2,X)),2)',scale=192:64:flags=neighbor,setsar=1,pad=192:112:0:48,$timecode"
 done
 
 # damaged.mp4: cut off inside its header.

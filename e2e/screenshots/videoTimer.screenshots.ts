@@ -1,12 +1,8 @@
 import { captureState } from "../support/captureState";
-import { dragStrip, pickVideoFile } from "../support/videoActions";
+import { dragStrip, pickVideoFile, waitForSeek } from "../support/videoActions";
 
 function pickVideo({ page, t }, fileName = "line3-vamp.mp4") {
-  return pickVideoFile(
-    page,
-    page.getByRole("button", { name: t("videoTimer.pick.button") }),
-    fileName,
-  );
+  return pickVideoFile(page, fileName, t("videoTimer.pick.button"));
 }
 
 async function openVideo(context, fileName = undefined) {
@@ -26,6 +22,7 @@ async function openWhileMarking(context) {
 async function openWhileAdjusting(context) {
   await openVideo(context);
   await context.pressButton(/^Trim thread.*00:34/);
+  await waitForSeek(context.page);
 }
 
 function rotateToLandscape({ page }) {

@@ -11,6 +11,14 @@ export async function pickVideoFile(
   await (await fileChooser).setFiles(`dev/videos/${fileName}`);
 }
 
+/** Resolves when the video is paused on a decoded frame. */
+export async function waitForSeek(page: Page): Promise<void> {
+  await page.waitForFunction(() => {
+    const video = document.querySelector("video");
+    return video?.paused && !video.seeking && video.readyState >= video.HAVE_CURRENT_DATA;
+  });
+}
+
 /** Drags the detail strip by `offsetX` points. A negative offset moves later in the video. */
 export async function dragStrip(page: Page, offsetX: number): Promise<void> {
   const strip = page.getByTestId("detailStrip");
@@ -19,6 +27,7 @@ export async function dragStrip(page: Page, offsetX: number): Promise<void> {
   await page.mouse.down();
   await page.mouse.move(x + width / 2 + offsetX, y + height / 2, { steps: 12 });
   await page.mouse.up();
+  await waitForSeek(page);
 }
 
 export async function clickButtons(page: Page, ...names: (string | RegExp)[]): Promise<void> {

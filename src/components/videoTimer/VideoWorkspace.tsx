@@ -33,7 +33,7 @@ export function VideoWorkspace({ params, video, identity }: VideoWorkspaceProps)
   const { width, height } = useWindowDimensions();
   const isLandscape = width > height;
   const isCompact = height < MIN_REGULAR_HEIGHT;
-  const givesSpaceToPicture = isLandscape || video.isPortrait || adjustment !== null;
+  const givesSpaceToPicture = isLandscape || video.isPortrait;
 
   const { startMs } = timer.state.interval;
   const runningInterval =
@@ -52,16 +52,19 @@ export function VideoWorkspace({ params, video, identity }: VideoWorkspaceProps)
     <View className={clsx("flex-1", isLandscape && "flex-row")}>
       {!isLandscape && header}
       <View
-        className={clsx(isLandscape ? "flex-1 pl-2 pt-2" : "shrink", givesSpaceToPicture && "grow")}
+        className={clsx(
+          isLandscape ? "flex-1 pl-2 pt-2" : "min-h-[180px] shrink-[100]",
+          givesSpaceToPicture && "grow",
+        )}
       >
         <View
-          className="min-h-[88px] shrink grow bg-black"
-          style={{ flexBasis: isLandscape ? 0 : (width * 9) / 16 }}
+          className="shrink grow bg-black"
+          style={{ height: isLandscape ? 0 : (width * 9) / 16 }}
         >
           {playback.player.surface}
           <PlaybackOverlay playback={playback} lastMarkMs={runningInterval?.startMs ?? null} />
         </View>
-        <View className={isLandscape ? "px-2" : "px-4"}>
+        <View className={clsx(isLandscape ? "px-2" : "px-4", isCompact ? "pb-0.5" : "pb-2")}>
           <Timeline
             playback={playback}
             readings={selection.previewReadings}
@@ -74,12 +77,10 @@ export function VideoWorkspace({ params, video, identity }: VideoWorkspaceProps)
       </View>
       <View
         className={clsx(
-          !isLandscape && "w-full max-w-3xl self-center",
+          !isLandscape && "w-full max-w-3xl shrink self-center",
           !givesSpaceToPicture && "grow",
         )}
-        style={
-          isLandscape ? { width: SIDE_PANEL_WIDTH } : { maxHeight: adjustment ? "56%" : undefined }
-        }
+        style={isLandscape && { width: SIDE_PANEL_WIDTH }}
       >
         {isLandscape && !adjustment && header}
         {adjustment ? (

@@ -1,6 +1,7 @@
 import { act, fireEventAsync, screen } from "@testing-library/react-native";
 import { BackHandler } from "react-native";
 
+import { advanceTimers } from "../../../dev/testing/liveTimerActions";
 import { pressButton } from "../../../dev/testing/userActions";
 import {
   advanceTime,
@@ -9,7 +10,9 @@ import {
   markPositions,
   openVideoTimer,
   performGesture,
-} from "../../../dev/testing/videoTimerDriver";
+} from "../../../dev/testing/videoTimerActions";
+
+jest.useFakeTimers();
 
 async function adjustReadingB() {
   const services = await openVideoTimer({ marksMs: [1_000, 3_000, 7_000, 9_000] });
@@ -53,6 +56,16 @@ describe("selecting", () => {
     expect(screen.getByRole("heading", { name: "B" })).toBeOnTheScreen();
   });
 
+  it("highlights the row of the reading under the playhead", async () => {
+    await openVideoTimer({ marksMs: [1_000, 3_000, 7_000, 9_000] });
+
+    await performGesture("overviewScrub", { x: 4 });
+
+    expect(screen.getByRole("button", { name: /Cycle 1/, selected: true })).toHaveAccessibleName(
+      /^B/,
+    );
+  });
+
   it("returns the playhead to where marking stopped", async () => {
     await adjustReadingB();
 
@@ -92,6 +105,17 @@ describe("moving a mark", () => {
     expect(screen.getByText("Moving this mark also changes the start of C.")).toBeOnTheScreen();
     expect(await loadStoredSessions(services)).toEqual([
       ["A 1000-3000", "B 3000-7100", "C 7100-9000"],
+    ]);
+  });
+
+  it("keeps moving a mark while the frame button is held", async () => {
+    const services = await adjustReadingB();
+
+    await fireEventAsync(screen.getByRole("button", { name: "+1 frame" }), "longPress");
+    for (let repeatCount = 0; repeatCount < 5; repeatCount++) await advanceTimers(80);
+
+    expect(await loadStoredSessions(services)).toEqual([
+      ["A 1000-3000", "B 3000-7200", "C 7200-9000"],
     ]);
   });
 

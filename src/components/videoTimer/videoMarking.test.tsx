@@ -1,6 +1,7 @@
 import { act, fireEventAsync, screen } from "@testing-library/react-native";
 import { Dimensions } from "react-native";
 
+import { advanceTimers, touchButton } from "../../../dev/testing/liveTimerActions";
 import { fillField, pressButton } from "../../../dev/testing/userActions";
 import {
   advanceTime,
@@ -9,8 +10,9 @@ import {
   markPositions,
   openVideoTimer,
   performGesture,
-  touchButton,
-} from "../../../dev/testing/videoTimerDriver";
+} from "../../../dev/testing/videoTimerActions";
+
+jest.useFakeTimers();
 
 async function playFor(services, elapsedMs) {
   await pressButton("Play");
@@ -140,8 +142,6 @@ describe("marking", () => {
 });
 
 describe("transport", () => {
-  afterEach(() => jest.useRealTimers());
-
   it("moves 10.000 s in 600 frame steps at 60 fps", async () => {
     const services = await openVideoTimer({
       configureServices: ({ videoPlayback }) => {
@@ -161,12 +161,11 @@ describe("transport", () => {
   it("repeats a frame step until the button is released", async () => {
     await openVideoTimer();
     const nextFrameButton = screen.getByRole("button", { name: "Next frame" });
-    jest.useFakeTimers();
 
     await fireEventAsync(nextFrameButton, "longPress");
-    await act(async () => jest.advanceTimersByTime(400));
+    await advanceTimers(400);
     await fireEventAsync(nextFrameButton, "pressOut");
-    await act(async () => jest.advanceTimersByTime(400));
+    await advanceTimers(400);
 
     expect(getClock()).toHaveTextContent("00:00.20");
   });

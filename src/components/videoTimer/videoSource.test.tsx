@@ -1,5 +1,6 @@
 import { act, screen } from "@testing-library/react-native";
 
+import { touchButton } from "../../../dev/testing/liveTimerActions";
 import { relaunchApp } from "../../../dev/testing/renderApp";
 import { pressButton } from "../../../dev/testing/userActions";
 import {
@@ -8,8 +9,9 @@ import {
   markPositions,
   openVideoTimer,
   renderVideoTimer,
-  touchButton,
-} from "../../../dev/testing/videoTimerDriver";
+} from "../../../dev/testing/videoTimerActions";
+
+jest.useFakeTimers();
 
 async function markFiveSecondsLater() {
   await pressButton("Forward 5 seconds");

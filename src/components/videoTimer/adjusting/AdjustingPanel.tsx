@@ -45,7 +45,7 @@ export function AdjustingPanel({
 
   return (
     <View
-      className={clsx("shrink rounded-t-3xl bg-surface", isLandscape && "ml-2 mr-2 mt-2 grow")}
+      className={clsx("shrink grow rounded-t-3xl bg-surface", isLandscape && "mx-2 mt-2")}
       style={{ marginBottom: -insets.bottom, paddingBottom: insets.bottom }}
     >
       <View
@@ -68,7 +68,7 @@ export function AdjustingPanel({
         </AppText>
       </View>
       <ScrollView
-        contentContainerClassName={clsx("px-4", isCompact ? "gap-1.5" : "gap-2.5")}
+        contentContainerClassName={clsx("px-4", isCompact ? "gap-1.5 pb-0.5" : "gap-3 pb-1")}
         alwaysBounceVertical={false}
         persistentScrollbar
       >

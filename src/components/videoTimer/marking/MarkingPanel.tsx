@@ -46,7 +46,12 @@ export function MarkingPanel({
       <View className={clsx("mx-4 grow", !isLandscape && "min-h-[54px]")}>
         <View className="absolute inset-0">
           {readings.length > 0 ? (
-            <ReadingList readings={readings} sequence={timer.sequence} onSelect={onSelectReading} />
+            <ReadingList
+              playback={playback}
+              readings={readings}
+              sequence={timer.sequence}
+              onSelect={onSelectReading}
+            />
           ) : (
             <MarkingHint timer={timer} isCompact={isCompact} />
           )}

@@ -1,3 +1,4 @@
+import clsx from "clsx";
 import ChevronRightIcon from "lucide-react-native/icons/chevron-right";
 import FlagIcon from "lucide-react-native/icons/flag";
 import { memo, type ReactElement } from "react";
@@ -13,15 +14,30 @@ import { Icon } from "../../common/Icon";
 import { useI18n } from "../../common/useI18n";
 import { getElementName } from "../getElementName";
 
+const TEXT_HEIGHT = 36;
+const VERTICAL_PADDING = 17;
+/** Larger text would not fit in a list that is one row high. */
+const MAX_FONT_SCALE = 1.3;
+
+export function getReadingRowHeight(fontScale: number): number {
+  return (
+    Math.ceil(TEXT_HEIGHT * Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE)) + VERTICAL_PADDING
+  );
+}
+
 interface ReadingRowProps {
   reading: Reading;
   sequence: ElementSequence;
+  height: number;
+  isAtPlayhead: boolean;
   onSelect: (reading: Reading) => void;
 }
 
 export const ReadingRow = memo(function ReadingRow({
   reading,
   sequence,
+  height,
+  isAtPlayhead,
   onSelect,
 }: ReadingRowProps): ReactElement {
   const { t, formatter } = useI18n();
@@ -38,21 +54,42 @@ export const ReadingRow = memo(function ReadingRow({
       role="button"
       aria-label={[name, cycle, span, duration, editedNote, flaggedNote].filter(Boolean).join(", ")}
       accessibilityHint={t("videoTimer.reading.adjustHint")}
-      className="min-h-[52px] flex-row items-center gap-2.5 py-1 pl-3 pr-2 active:bg-inset"
+      aria-selected={isAtPlayhead}
+      className={clsx(
+        "flex-row items-center gap-2.5 border-b border-border pl-3 pr-2 active:bg-border",
+        isAtPlayhead && "bg-inset",
+      )}
+      style={{ height }}
       onPress={() => onSelect(reading)}
     >
       <ElementBadge elementIndex={getElementIndex(sequence, reading.elementId)} />
       <View className="flex-1">
         <View className="flex-row items-center gap-2">
-          <AppText weight="medium" numberOfLines={1} className="flex-1">
+          <AppText
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            weight="medium"
+            numberOfLines={1}
+            className="flex-1"
+          >
             {name}
           </AppText>
           {reading.flagged && <Icon icon={FlagIcon} size={14} tone="danger" isFilled />}
-          <AppText weight="semibold" tone={reading.flagged ? "danger" : "text"} isTabular>
+          <AppText
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            weight="semibold"
+            tone={reading.flagged ? "danger" : "text"}
+            isTabular
+          >
             {duration}
           </AppText>
         </View>
-        <AppText variant="caption" tone="muted" isTabular numberOfLines={1}>
+        <AppText
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          variant="caption"
+          tone="muted"
+          isTabular
+          numberOfLines={1}
+        >
           {[cycle, span, editedNote].filter(Boolean).join(" · ")}
         </AppText>
       </View>

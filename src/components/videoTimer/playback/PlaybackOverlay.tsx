@@ -24,7 +24,7 @@ interface PlaybackOverlayProps extends PlaybackProps {
 
 function OverlayLabel({ children }: PropsWithChildren): ReactElement {
   return (
-    <View className="my-1.5 min-h-8 flex-row items-center justify-center gap-1.5 rounded-[10px] bg-black/70 px-2.5">
+    <View className="my-1.5 min-h-8 flex-row items-center justify-center gap-1.5 rounded-[10px] bg-stone-900/80 px-2.5">
       {children}
     </View>
   );
