@@ -64,6 +64,7 @@ export function ElementResultRow({
       onPress={() => onPress(id)}
       className={clsx(CARD_ROW_CLASSES.middle, "active:bg-inset")}
     >
+      <Divider />
       <View className="gap-1.5 px-3 py-2.5">
         <View className="flex-row items-start gap-2">
           <ElementBadge elementIndex={elementIndex} />
@@ -83,7 +84,6 @@ export function ElementResultRow({
         </View>
         <ValueCells elementResult={elementResult} columnWidths={columnWidths} />
       </View>
-      <Divider />
     </Pressable>
   );
 }

@@ -55,7 +55,7 @@ export function OperationBar({
           {operation.name}
         </AppText>
         {isIncomplete && <Icon icon={TriangleAlertIcon} size={14} tone="warning" />}
-        <View className="ml-auto flex-row gap-2.5">
+        <View className="ml-auto max-w-full flex-row flex-wrap justify-end gap-x-2.5">
           {isTimed && <AppText variant="secondary" tone="muted" isTabular>{`${output}/h`}</AppText>}
           <AppText variant="secondary" weight="semibold" isTabular>
             {isTimed ? `${minutes} min` : minutes}

@@ -3,7 +3,6 @@ import { View } from "react-native";
 
 import { AppText } from "../common/AppText";
 import { Badge } from "../common/Badge";
-import { Divider } from "../common/Divider";
 import { useI18n } from "../common/useI18n";
 import { CARD_ROW_CLASSES } from "./cardRowClasses";
 import type { OperationRow } from "./resultRows";
@@ -38,7 +37,7 @@ export function OperationHeader({
           {operationResult.isIncomplete && <Badge tone="warning" label={t("common.incomplete")} />}
         </View>
       </View>
-      {hasElements && columnWidths ? <ColumnLabels columnWidths={columnWidths} /> : <Divider />}
+      {hasElements && columnWidths && <ColumnLabels columnWidths={columnWidths} />}
     </View>
   );
 }

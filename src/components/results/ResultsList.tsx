@@ -64,7 +64,7 @@ export function ResultsList({
             />
           );
         case "barsFooter":
-          return <View className={clsx(CARD_ROW_CLASSES.last, "h-4")} />;
+          return <View className={clsx(CARD_ROW_CLASSES.last, "h-4 border-t-0")} />;
         case "operationHeader":
           return <OperationHeader row={row} columnWidths={getColumnWidths(row.operationResult)} />;
         case "element":

@@ -5,6 +5,8 @@ import { renderApp } from "../../../dev/testing/renderApp";
 import { pressButton } from "../../../dev/testing/userActions";
 import { DEFAULT_PREFERENCES } from "../../domain/preferences/preferencesSchema";
 
+jest.useFakeTimers();
+
 const OPERATION_X = { name: "X", elements: [{ name: "Cut", readings: [30_000] }] };
 const OPERATION_Y = { name: "Y", elements: [{ name: "Sew", readings: [48_000] }] };
 
@@ -107,7 +109,7 @@ describe("an operation's table", () => {
       Array.from({ length: 200 }, () => ({ elements: [{ readings: [30_000] }] })),
     );
 
-    expect(getButton(/^Operation 1, /)).toBeOnTheScreen();
+    expect(getButton(/^Operation 1, Bottleneck, /)).toBeOnTheScreen();
     expect(screen.queryByRole("heading", { name: "Operation 200" })).not.toBeOnTheScreen();
   });
 });
