@@ -19,7 +19,7 @@ export function PaywallActions({ paywall }: { paywall: Paywall }): ReactElement 
   const { request, selectedProduct } = paywall;
 
   return (
-    <View className="px-5 pt-2">
+    <View className="px-5 pt-3">
       {request.notice && (
         <View className="pb-2.5">
           <BillingNoticeBanner notice={request.notice} />

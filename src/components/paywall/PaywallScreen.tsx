@@ -5,6 +5,7 @@ import { ScrollView, useWindowDimensions, View } from "react-native";
 
 import type { ScreenProps } from "../../navigation/routeParams";
 import { AppText } from "../common/AppText";
+import { Divider } from "../common/Divider";
 import { IconButton } from "../common/IconButton";
 import { Logo } from "../common/Logo";
 import { Screen } from "../common/Screen";
@@ -57,6 +58,7 @@ export function PaywallScreen(screenProps: ScreenProps<"Paywall">): ReactElement
           {isCompact && <PaywallBenefits />}
         </View>
       </ScrollView>
+      {isCompact && <Divider />}
       <PaywallActions paywall={paywall} />
     </Screen>
   );

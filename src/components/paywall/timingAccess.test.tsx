@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { buildEntitlement } from "../../../dev/buildEntitlement";
 import { buildStudyTree } from "../../../dev/builders";
@@ -100,7 +100,8 @@ describe("the trial", () => {
     await pressButton("Close");
     await pressButton("See results");
     await pressButton("Export");
-    await pressButton("Create and share");
+    // The handler awaits timers, so an awaited press would never settle on fake timers.
+    fireEvent.press(screen.getByRole("button", { name: "Create and share" }));
     await waitFor(() => expect(reportFiles.sharedFiles).toMatchObject([{ format: "pdf" }]));
   });
 

@@ -63,7 +63,7 @@ export function DisplaySection(): ReactElement {
         label={t("settings.timeDisplay")}
         options={shape.timeDisplay.options.map((value) => ({
           value,
-          label: t(`common.timeUnits.${value}`),
+          label: t(`settings.timeUnits.${value}`),
         }))}
         selectedValue={preferences.timeDisplay}
         onSelect={(timeDisplay) => updatePreferences({ timeDisplay })}

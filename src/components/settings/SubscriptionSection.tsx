@@ -49,6 +49,12 @@ export function SubscriptionSection(): ReactElement {
           <Divider />
         </>
       )}
+      {/* Above the row, where it cannot be scrolled out of view when it appears. */}
+      {request.notice && (
+        <View className="px-2 pt-2">
+          <BillingNoticeBanner notice={request.notice} />
+        </View>
+      )}
       {request.activity ? (
         <View className="min-h-[52px] flex-row items-center gap-3 pl-4 pr-1">
           <ActivityIndicator color={colors.muted} />
@@ -68,11 +74,6 @@ export function SubscriptionSection(): ReactElement {
           label={t("paywall.restore")}
           onPress={request.restorePurchases}
         />
-      )}
-      {request.notice && (
-        <View className="px-2 pb-2">
-          <BillingNoticeBanner notice={request.notice} />
-        </View>
       )}
     </SettingsSection>
   );

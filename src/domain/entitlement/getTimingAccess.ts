@@ -2,7 +2,7 @@ import { DAY_MS, TRIAL_DAY_COUNT } from "./createTrialEntitlement";
 import type { Entitlement } from "./entitlementSchema";
 import type { SubscriptionPlan } from "./subscription";
 
-export const MAX_UNVERIFIED_DAY_COUNT = 30;
+const MAX_UNVERIFIED_DAY_COUNT = 30;
 
 export type TimingAccess =
   | { kind: "subscribed"; isLocked: false; plan: SubscriptionPlan; paidUntil?: string }
