@@ -49,7 +49,9 @@ export function useTimerExit(
     controller.finishSession();
     hideToast();
     void showSummaryAfterWrite(timingStore.getState().readings.length, describeUnfinishedElement());
-    navigation.dispatch(StackActions.replace("Results", { studyId, operationId }));
+    const isOpenedFromResults = navigation.getState()?.routes.at(-2)?.name === "Results";
+    const createAction = isOpenedFromResults ? StackActions.popTo : StackActions.replace;
+    navigation.dispatch(createAction("Results", { studyId, operationId }));
   }
 
   usePreventRemove(hasActions, ({ data }) => {

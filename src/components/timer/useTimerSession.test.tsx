@@ -1,7 +1,9 @@
 import { act, fireEvent, fireEventAsync, screen } from "@testing-library/react-native";
 
+import { buildStudyTree } from "../../../dev/builders";
 import {
   advanceTimers,
+  buildLiveTimerRoutes,
   leaveTimer,
   readStoredReadings,
   readStoredSessions,
@@ -10,6 +12,7 @@ import {
   timeElements,
   touchButton,
 } from "../../../dev/testing/liveTimerActions";
+import { renderApp } from "../../../dev/testing/renderApp";
 import { fillField, pressButton } from "../../../dev/testing/userActions";
 
 beforeEach(() => jest.useFakeTimers());
@@ -44,6 +47,18 @@ describe("Finish", () => {
     ]);
     expect(queryTimer()).toBeNull();
     expect(screen.getByRole("button", { name: "Export" })).toBeOnTheScreen();
+  });
+
+  it("returns to the Results that opened the timer, without stacking a second", async () => {
+    await renderApp({
+      studyTrees: [buildStudyTree({ operations: [{ id: "operation", elements: [{}] }] })],
+      routes: [{ name: "Results", params: { studyId: "study" } }, ...buildLiveTimerRoutes()],
+    });
+    await touchButton("Start");
+    await pressButton("Finish");
+    await pressButton("Back");
+
+    expect(screen.getByRole("tab", { name: "Studies" })).toBeOnTheScreen();
   });
 
   it("says saved only after a 500 ms write ends", async () => {
