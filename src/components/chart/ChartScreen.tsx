@@ -35,7 +35,7 @@ export function ChartScreen({ route, navigation }: ScreenProps<"Chart">): ReactE
           >
             <Button
               label={t("chart.noElements.action")}
-              onPress={() => navigation.popTo("Operations", { studyId })}
+              onPress={() => navigation.navigate("Operations", { studyId }, { pop: true })}
             />
           </EmptyState>
         </ScreenScrollView>

@@ -7,7 +7,7 @@ import { Card } from "../common/Card";
 import { Divider } from "../common/Divider";
 import { useI18n } from "../common/useI18n";
 import { useReadingActions } from "../readings/useReadingActions";
-import { ChartLegend } from "./ChartLegend";
+import { ChartLegend, OutlierLegendEntry } from "./ChartLegend";
 import { PointInspector } from "./PointInspector";
 import { ScatterChart } from "./ScatterChart";
 import { StatisticsCard } from "./StatisticsCard";
@@ -25,9 +25,13 @@ export function ElementChart({ location }: { location: ElementLocation }): React
     <>
       <Card>
         <View className="px-4 py-3">
-          <AppText aria-hidden variant="caption" tone="muted">
-            {t(`common.timeUnits.${formatter.timeDisplay}`)}
-          </AppText>
+          <View aria-hidden className="flex-row justify-between gap-2">
+            <AppText variant="caption" tone="muted">
+              {t(`common.timeUnits.${formatter.timeDisplay}`)}
+            </AppText>
+            {/* Not in the legend, whose second line would move the flag button when it disappears. */}
+            {outlierReadingIds.size > 0 && <OutlierLegendEntry />}
+          </View>
           <ScatterChart
             numberedReadings={numberedReadings}
             statistics={statistics}
@@ -38,7 +42,7 @@ export function ElementChart({ location }: { location: ElementLocation }): React
           <AppText aria-hidden variant="caption" tone="muted" className="text-center">
             {t("chart.axis.reading")}
           </AppText>
-          <ChartLegend hasOutliers={outlierReadingIds.size > 0} />
+          <ChartLegend />
         </View>
         <Divider />
         <PointInspector

@@ -1,9 +1,12 @@
 import { memo, type ReactElement } from "react";
-import Svg, { G, Line, Path, Text } from "react-native-svg";
+import Svg, { G, Path, Text } from "react-native-svg";
 
 import type { ScatterLayout } from "../../domain/chart/buildScatterLayout";
 import { buildDiamondPath } from "../../domain/chart/markerPaths";
 import { useColorTokens } from "../../theme/ThemeScope";
+
+/** From this count the dots would hide the mean line, so it gets an outline. */
+const DENSE_POINT_COUNT = 300;
 
 interface ScatterPlotProps {
   layout: ScatterLayout;
@@ -24,6 +27,8 @@ export const ScatterPlot = memo(function ScatterPlot({
   const colors = useColorTokens();
   const { plot, meanY, dotDiameter } = layout;
   const outliers = layout.points.filter(({ reading }) => outlierReadingIds.has(reading.id));
+  const meanPath = meanY === null ? "" : `M${plot.left} ${meanY}H${plot.right}`;
+  const isDense = layout.points.length >= DENSE_POINT_COUNT;
 
   return (
     <Svg width={width} height={height}>
@@ -59,17 +64,8 @@ export const ScatterPlot = memo(function ScatterPlot({
           strokeWidth={1.5}
         />
       </G>
-      {meanY !== null && (
-        <Line
-          x1={plot.left}
-          x2={plot.right}
-          y1={meanY}
-          y2={meanY}
-          stroke={colors.text}
-          strokeWidth={1.5}
-          strokeDasharray="5 4"
-        />
-      )}
+      {isDense && <Path d={meanPath} stroke={colors.surface} strokeWidth={4} />}
+      <Path d={meanPath} stroke={colors.text} strokeWidth={1.5} strokeDasharray="5 4" />
     </Svg>
   );
 });

@@ -24,16 +24,17 @@ export function AddReadingForm({ onAdd }: AddReadingFormProps): ReactElement {
   const { closeModal } = useModals();
   const { showToast } = useToast();
   const [confirmation, setConfirmation] = useState<string | null>(null);
-  const { control, handleSubmit, reset, setError } = useForm({
+  const { control, getValues, handleSubmit, reset, setError } = useForm({
     resolver: zodResolver(z.object({ durationMs: createDurationSchema(i18n) })),
     defaultValues: { durationMs: "" },
   });
 
   function createSubmitHandler(onAdded: (message: string) => void): () => void {
     return handleSubmit(({ durationMs }) => {
+      // Both taps of a double tap pass validation, but the first has emptied the field by now.
+      if (getValues("durationMs") === "") return;
       const errorMessage = onAdd(durationMs);
       if (errorMessage) return setError("durationMs", { message: errorMessage });
-      // Emptying the field at once also keeps a double tap from adding the reading twice.
       reset();
       onAdded(t("readings.added", { time: formatter.formatTimeWithUnit(durationMs / 1000) }));
     });

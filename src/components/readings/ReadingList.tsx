@@ -1,76 +1,94 @@
-import { type ReactElement, type RefObject, useMemo, useRef, useState } from "react";
-import { FlatList, useWindowDimensions, View, type ViewStyle } from "react-native";
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { type ReactElement, useEffect, useMemo, useRef } from "react";
+import type { ViewStyle } from "react-native";
 
-import type { SessionReadings } from "../../domain/readings/groupReadingsBySession";
-import { MAX_FONT_SCALE } from "../common/AppText";
-import { buildReadingListItems, type ReadingListItem } from "./buildReadingListItems";
+import type {
+  NumberedReading,
+  SessionReadings,
+} from "../../domain/readings/groupReadingsBySession";
+import type { Session } from "../../domain/study/studySchemas";
 import { type ReadingHandlers, ReadingRow } from "./ReadingRow";
 import { SessionHeading } from "./SessionHeading";
 
 /** The bottom padding lets the last row scroll clear of a toast. */
-const CONTENT_STYLE: ViewStyle = { paddingHorizontal: 16, paddingBottom: 72 };
+const CONTENT_STYLE: ViewStyle = { paddingHorizontal: 16, paddingBottom: 80 };
+
+type ListItem =
+  | { kind: "session"; id: string; session: Session }
+  | {
+      kind: "reading";
+      id: string;
+      numberedReading: NumberedReading;
+      isFirst: boolean;
+      isLast: boolean;
+    };
+
+function buildListItems({ session, numberedReadings }: SessionReadings): ListItem[] {
+  const rowItems = numberedReadings.map(
+    (numberedReading, index): ListItem => ({
+      kind: "reading",
+      id: numberedReading.reading.id,
+      numberedReading,
+      isFirst: index === 0,
+      isLast: index === numberedReadings.length - 1,
+    }),
+  );
+  return [{ kind: "session", id: session.id, session }, ...rowItems];
+}
 
 interface ReadingListProps extends ReadingHandlers {
   groups: readonly SessionReadings[];
   outlierReadingIds: ReadonlySet<string>;
   header: ReactElement;
-  /** When true, the list scrolls to its end once its content has grown, and resets it. */
-  shouldScrollToEndRef: RefObject<boolean>;
+  /** The list scrolls to this reading once, when the id changes. */
+  addedReadingId: string | undefined;
 }
 
 export function ReadingList({
   groups,
   outlierReadingIds,
   header,
-  shouldScrollToEndRef,
+  addedReadingId,
   onEdit,
   onToggleFlag,
 }: ReadingListProps): ReactElement {
-  const listRef = useRef<FlatList<ReadingListItem>>(null);
-  const [headerHeight, setHeaderHeight] = useState(0);
-  const fontScale = Math.min(Math.max(useWindowDimensions().fontScale, 1), MAX_FONT_SCALE);
-  const items = useMemo(() => buildReadingListItems(groups, fontScale), [groups, fontScale]);
+  const listRef = useRef<FlashListRef<ListItem>>(null);
+  const revealedReadingIdRef = useRef(addedReadingId);
+  const items = useMemo(() => groups.flatMap(buildListItems), [groups]);
 
-  function renderItem({ item }: { item: ReadingListItem }): ReactElement {
-    if (item.kind === "session")
-      return <SessionHeading session={item.session} height={item.height} />;
+  useEffect(() => {
+    if (revealedReadingIdRef.current === addedReadingId) return;
+    const index = items.findIndex(({ id }) => id === addedReadingId);
+    if (index < 0) return;
+    revealedReadingIdRef.current = addedReadingId;
+    // `scrollToIndex` ignores the bottom padding, and would leave the last row under the toast.
+    if (index === items.length - 1) listRef.current?.scrollToEnd();
+    else listRef.current?.scrollToIndex({ index });
+  }, [items, addedReadingId]);
+
+  function renderItem({ item }: { item: ListItem }): ReactElement {
+    if (item.kind === "session") return <SessionHeading session={item.session} />;
     return (
       <ReadingRow
         {...item.numberedReading}
-        isOutlier={outlierReadingIds.has(item.key)}
+        isOutlier={outlierReadingIds.has(item.id)}
         isFirst={item.isFirst}
         isLast={item.isLast}
-        height={item.height}
         onEdit={onEdit}
         onToggleFlag={onToggleFlag}
       />
     );
   }
 
-  function handleContentSizeChange(): void {
-    if (!shouldScrollToEndRef.current) return;
-    shouldScrollToEndRef.current = false;
-    listRef.current?.scrollToEnd({ animated: false });
-  }
-
   return (
-    <FlatList
+    <FlashList
       ref={listRef}
-      role="list"
       data={items}
       renderItem={renderItem}
-      getItemLayout={(_items, index) => ({
-        index,
-        length: items[index]?.height ?? 0,
-        offset: headerHeight + (items[index]?.offset ?? 0),
-      })}
-      initialNumToRender={16}
-      windowSize={7}
-      ListHeaderComponent={
-        <View onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}>{header}</View>
-      }
+      keyExtractor={({ id }) => id}
+      getItemType={({ kind }) => kind}
+      ListHeaderComponent={header}
       contentContainerStyle={CONTENT_STYLE}
-      onContentSizeChange={handleContentSizeChange}
     />
   );
 }

@@ -20,7 +20,6 @@ interface ReadingRowProps extends NumberedReading, ReadingHandlers {
   /** The rows of one session form a card, which the first and the last round off. */
   isFirst: boolean;
   isLast: boolean;
-  height: number;
 }
 
 export const ReadingRow = memo(function ReadingRow({
@@ -29,7 +28,6 @@ export const ReadingRow = memo(function ReadingRow({
   isOutlier,
   isFirst,
   isLast,
-  height,
   onEdit,
   onToggleFlag,
 }: ReadingRowProps): ReactElement {
@@ -42,37 +40,31 @@ export const ReadingRow = memo(function ReadingRow({
         isFirst && "rounded-t-card border-t",
         isLast && "rounded-b-card",
       )}
-      style={{ height }}
     >
       <Pressable
         role="button"
         aria-label={describeReading(reading, readingNumber, isOutlier, i18n)}
         accessibilityHint={i18n.t("readings.editHint")}
-        className="flex-1 flex-row items-center gap-2 self-stretch pl-4 active:bg-inset"
+        className="min-h-14 flex-1 flex-row items-center gap-2 py-1.5 pl-4 active:bg-inset"
         onPress={() => onEdit({ reading, readingNumber })}
       >
-        <AppText tone="muted" isTabular className="min-w-6">
+        <AppText tone="muted" isTabular className="min-w-7 pr-1">
           {readingNumber}
         </AppText>
         <AppText
           weight="semibold"
           tone={reading.flagged ? "muted" : "text"}
           isTabular
-          className={clsx("min-w-[68px]", reading.flagged && "line-through")}
+          className={clsx("min-w-[68px] pr-1", reading.flagged && "line-through")}
         >
           {i18n.formatter.formatTimeWithUnit(reading.durationMs / 1000)}
         </AppText>
         <View className="flex-1 gap-0.5">
-          <AppText
-            variant="secondary"
-            tone="muted"
-            isTabular
-            numberOfLines={marks.length > 0 ? 1 : 2}
-          >
+          <AppText variant="secondary" tone="muted" isTabular>
             {describeReadingPosition(reading, i18n)}
           </AppText>
           {marks.length > 0 && (
-            <View className="flex-row gap-1">
+            <View className="flex-row flex-wrap gap-1">
               {marks.map((mark) => (
                 <Badge key={mark.label} {...mark} className="shrink" />
               ))}

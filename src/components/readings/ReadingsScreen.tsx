@@ -53,7 +53,7 @@ function ElementReadings({ location }: { location: ElementLocation }): ReactElem
               onFlag={model.flagReadings}
             />
           }
-          shouldScrollToEndRef={model.shouldScrollToEndRef}
+          addedReadingId={model.addedReadingId}
           onEdit={model.openEditSheet}
           onToggleFlag={model.toggleFlag}
         />

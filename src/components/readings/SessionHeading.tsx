@@ -5,39 +5,23 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import type { Session } from "../../domain/study/studySchemas";
-import { AppText } from "../common/AppText";
+import { describeSession } from "../../i18n/describeSession";
 import { Icon, type IconComponent } from "../common/Icon";
+import { SectionTitle } from "../common/SectionTitle";
 import { useI18n } from "../common/useI18n";
-import { describeSession } from "./describeReadings";
 
-export const SESSION_ICONS: Record<Session["mode"], IconComponent> = {
+const SESSION_ICONS: Record<Session["mode"], IconComponent> = {
   live: TimerIcon,
   video: VideoIcon,
   manual: PencilIcon,
 };
 
-export function SessionHeading({
-  session,
-  height,
-}: {
-  session: Session;
-  height: number;
-}): ReactElement {
+export function SessionHeading({ session }: { session: Session }): ReactElement {
   const i18n = useI18n();
   return (
-    <View className="flex-row items-center gap-2 px-1 pt-2" style={{ height }}>
+    <View className="flex-row items-center gap-2 px-1 pb-2.5 pt-4">
       <Icon icon={SESSION_ICONS[session.mode]} size={15} tone="muted" />
-      <AppText
-        role="heading"
-        variant="caption"
-        tone="muted"
-        weight="semibold"
-        numberOfLines={1}
-        ellipsizeMode="middle"
-        className="flex-1 uppercase tracking-[0.5px]"
-      >
-        {describeSession(session, i18n)}
-      </AppText>
+      <SectionTitle title={describeSession(session, i18n)} className="flex-1" />
     </View>
   );
 }

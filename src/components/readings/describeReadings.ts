@@ -1,17 +1,11 @@
 import { hasEditedDuration } from "../../domain/readings/hasEditedDuration";
-import type { Reading, Session } from "../../domain/study/studySchemas";
+import type { Reading } from "../../domain/study/studySchemas";
 import type { I18n } from "../../i18n/createI18n";
 import type { StatusTone } from "../common/statusTones";
 
 export interface ReadingMark {
   label: string;
   tone: StatusTone;
-}
-
-export function describeSession(session: Session, { t, formatter }: I18n): string {
-  const source = session.videoLabel ?? t(`readings.modes.${session.mode}`);
-  const formatStart = session.mode === "live" ? formatter.formatDateTime : formatter.formatDate;
-  return `${source} · ${formatStart(session.startedAt)}`;
 }
 
 /** Returns a video reading's positions, or the cycle of any other reading. */

@@ -13,7 +13,7 @@ import { useReadingActions } from "./useReadingActions";
 /** Returns the function that opens the form for typed readings, or the Paywall when timing is locked. */
 export function useAddReadingSheet(
   studyId: string,
-  onAdded?: () => void,
+  onAdded?: (readingId: string) => void,
 ): (elementId: string) => void {
   const { t } = useI18n();
   const store = useAppStore();
@@ -35,8 +35,8 @@ export function useAddReadingSheet(
 
     function handleAdd(durationMs: number): string | null {
       if (isAtReadingLimit()) return limitMessage;
-      addReading(elementId, durationMs);
-      onAdded?.();
+      const { id } = addReading(elementId, durationMs);
+      onAdded?.(id);
       return null;
     }
     showSheet({ title: t("readings.add"), content: <AddReadingForm onAdd={handleAdd} /> });

@@ -23,7 +23,7 @@ interface ReadingActions {
   flagReadings(readings: Reading[]): void;
   updateReading(reading: Reading, fields: ReadingFields): void;
   deleteReading(numberedReading: NumberedReading): void;
-  addReading(elementId: string, durationMs: number): void;
+  addReading(elementId: string, durationMs: number): Reading;
 }
 
 /** The changes to a study's readings. They read the store when called, so their identity is stable. */
@@ -110,6 +110,7 @@ export function useReadingActions(studyId: string): ReadingActions {
         hideToast();
         saveSession(studyId, session);
         saveReadings([reading]);
+        return reading;
       },
     };
   }, [store, studyId, clock, haptics, idGenerator, t, showToast, hideToast]);

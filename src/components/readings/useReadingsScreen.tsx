@@ -1,4 +1,4 @@
-import { type RefObject, useCallback, useMemo, useRef } from "react";
+import { useCallback, useMemo, useState } from "react";
 
 import {
   groupReadingsBySession,
@@ -19,7 +19,7 @@ interface ReadingsScreenModel {
   groups: SessionReadings[];
   statistics: ReadingStatistics;
   outliers: NumberedReading[];
-  shouldScrollToEndRef: RefObject<boolean>;
+  addedReadingId: string | undefined;
   openAddSheet(): void;
   openEditSheet(numberedReading: NumberedReading): void;
   toggleFlag(reading: Reading): void;
@@ -35,10 +35,8 @@ export function useReadingsScreen({
   const { operation, sessions } = operationTree;
   const { toggleFlag, flagReadings, updateReading, deleteReading, listSiblingElements } =
     useReadingActions(operation.studyId);
-  const shouldScrollToEndRef = useRef(false);
-  const openAddSheet = useAddReadingSheet(operation.studyId, () => {
-    shouldScrollToEndRef.current = true;
-  });
+  const [addedReadingId, setAddedReadingId] = useState<string>();
+  const openAddSheet = useAddReadingSheet(operation.studyId, setAddedReadingId);
 
   const statistics = calculateReadingStatistics(elementTree.readings);
   const groups = useMemo(
@@ -74,7 +72,7 @@ export function useReadingsScreen({
     groups,
     statistics,
     outliers,
-    shouldScrollToEndRef,
+    addedReadingId,
     openAddSheet: () => openAddSheet(elementTree.element.id),
     openEditSheet,
     toggleFlag,
