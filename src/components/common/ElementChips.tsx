@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useCallback, useEffect, useRef } from "react";
+import { memo, type ReactElement, type ReactNode, useCallback, useEffect, useRef } from "react";
 import { ScrollView } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 
@@ -9,9 +9,50 @@ import { ElementBadge } from "./ElementBadge";
 /** Keeps the end of the previous chip visible. */
 const SCROLL_MARGIN = 56;
 
+type ChipElement = Pick<WorkElement, "id" | "name">;
+
+interface ElementChipProps {
+  element: ChipElement;
+  elementIndex: number;
+  isSelected: boolean;
+  isCompact?: boolean;
+  onSelect: (elementId: string) => void;
+  scrollToOffset: (offset: number) => void;
+}
+
+const ElementChip = memo(function ElementChip({
+  element,
+  elementIndex,
+  isSelected,
+  isCompact,
+  onSelect,
+  scrollToOffset,
+}: ElementChipProps): ReactElement {
+  const offsetRef = useRef(0);
+
+  useEffect(() => {
+    if (isSelected) scrollToOffset(offsetRef.current);
+  }, [isSelected, scrollToOffset]);
+
+  return (
+    <Chip
+      label={element.name}
+      leading={<ElementBadge elementIndex={elementIndex} />}
+      isLabelHidden={isCompact}
+      isSelected={isSelected}
+      onPress={() => onSelect(element.id)}
+      onLayout={(event) => {
+        offsetRef.current = event.nativeEvent.layout.x;
+        if (isSelected) scrollToOffset(offsetRef.current);
+      }}
+    />
+  );
+});
+
 interface ElementChipsProps {
-  elements: readonly Pick<WorkElement, "id" | "name">[];
+  elements: readonly ChipElement[];
   selectedElementId: string | null | undefined;
+  /** With a stable function, a new selection re-renders only two chips. */
   onSelect: (elementId: string) => void;
   /** Shows numbers without names. */
   isCompact?: boolean;
@@ -30,17 +71,15 @@ export function ElementChips({
   contentClassName = "px-4",
 }: ElementChipsProps): ReactElement {
   const scrollViewRef = useRef<ScrollView>(null);
-  const offsetsByElementId = useRef(new Map<string, number>()).current;
   const isReducedMotion = useReducedMotion();
-
-  const scrollToSelection = useCallback(() => {
-    const offset = offsetsByElementId.get(selectedElementId ?? "") ?? 0;
-    scrollViewRef.current?.scrollTo({
-      x: Math.max(0, offset - SCROLL_MARGIN),
-      animated: !isReducedMotion,
-    });
-  }, [offsetsByElementId, selectedElementId, isReducedMotion]);
-  useEffect(scrollToSelection, [scrollToSelection]);
+  const scrollToOffset = useCallback(
+    (offset: number) =>
+      scrollViewRef.current?.scrollTo({
+        x: Math.max(0, offset - SCROLL_MARGIN),
+        animated: !isReducedMotion,
+      }),
+    [isReducedMotion],
+  );
 
   return (
     <ScrollView
@@ -51,18 +90,15 @@ export function ElementChips({
       className="shrink-0 grow-0"
       contentContainerClassName={`gap-2 ${contentClassName}`}
     >
-      {elements.map(({ id, name }, elementIndex) => (
-        <Chip
-          key={id}
-          label={name}
-          leading={<ElementBadge elementIndex={elementIndex} />}
-          isLabelHidden={isCompact}
-          isSelected={id === selectedElementId}
-          onPress={() => onSelect(id)}
-          onLayout={(event) => {
-            offsetsByElementId.set(id, event.nativeEvent.layout.x);
-            if (id === selectedElementId) scrollToSelection();
-          }}
+      {elements.map((element, elementIndex) => (
+        <ElementChip
+          key={element.id}
+          element={element}
+          elementIndex={elementIndex}
+          isSelected={element.id === selectedElementId}
+          isCompact={isCompact}
+          onSelect={onSelect}
+          scrollToOffset={scrollToOffset}
         />
       ))}
       {trailing}

@@ -19,7 +19,11 @@ export function SegmentedControl<Value extends string>({
   onSelect,
 }: SegmentedControlProps<Value>): ReactElement {
   return (
-    <View role="radiogroup" aria-label={label} className="flex-row rounded-input bg-inset">
+    <View
+      role="radiogroup"
+      aria-label={label}
+      className="flex-row flex-wrap rounded-input bg-inset"
+    >
       {options.map((option) => {
         const isSelected = option.value === selectedValue;
         return (
@@ -28,7 +32,7 @@ export function SegmentedControl<Value extends string>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onSelect(option.value)}
-            className="min-h-11 flex-auto p-[3px] active:opacity-70"
+            className="min-h-11 grow p-[3px] active:opacity-70"
           >
             <View
               className={clsx(

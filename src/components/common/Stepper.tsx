@@ -14,6 +14,8 @@ import { IconButton } from "./IconButton";
 import { useI18n } from "./useI18n";
 
 const CHARACTER_WIDTH = 11;
+/** With less room than this for the label, the control moves below it. */
+const MIN_LABEL_WIDTH = 100;
 
 interface StepperProps {
   label: string;
@@ -58,8 +60,8 @@ export function Stepper({
 
   return (
     <View className="gap-1 py-3 pl-4 pr-3">
-      <View className="flex-row items-center gap-2">
-        <View className="flex-1">
+      <View className="flex-row flex-wrap items-center justify-end gap-2">
+        <View className="grow" style={{ flexBasis: MIN_LABEL_WIDTH * fontScale }}>
           <AppText weight="medium">{label}</AppText>
           {typeof hint === "string" ? (
             <AppText variant="caption" tone="muted">

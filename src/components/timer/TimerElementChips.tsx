@@ -1,5 +1,5 @@
 import PlusIcon from "lucide-react-native/icons/plus";
-import type { ReactElement } from "react";
+import { type ReactElement, useCallback } from "react";
 
 import { Chip } from "../common/Chip";
 import { ElementChips } from "../common/ElementChips";
@@ -24,12 +24,17 @@ export function TimerElementChips({
 }: TimerElementChipsProps): ReactElement {
   const { t } = useI18n();
   const showAddElementSheet = useAddElementSheet(timer);
+  const { dispatch } = timer;
   const { elements } = timer.sequence;
+  const selectElement = useCallback(
+    (elementId: string) => dispatch({ type: "selectElement", elementId }),
+    [dispatch],
+  );
   return (
     <ElementChips
       elements={elements}
       selectedElementId={timer.cursor?.elementId}
-      onSelect={(elementId) => timer.dispatch({ type: "selectElement", elementId })}
+      onSelect={selectElement}
       trailing={
         <Chip
           label={t("timer.addElement.title")}
