@@ -62,7 +62,7 @@ export function ReadingList({
     if (index < 0) return;
     revealedReadingIdRef.current = addedReadingId;
     // `scrollToIndex` ignores the bottom padding, and would leave the last row under the toast.
-    if (index === items.length - 1) listRef.current?.scrollToEnd();
+    if (index === items.length - 1) listRef.current?.scrollToEnd({ animated: false });
     else listRef.current?.scrollToIndex({ index });
   }, [items, addedReadingId]);
 

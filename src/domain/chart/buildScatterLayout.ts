@@ -25,7 +25,7 @@ export interface ScatterOptions {
   fontSize: number;
 }
 
-export interface ScatterPoint extends NumberedReading, ChartPosition {}
+interface ScatterPoint extends NumberedReading, ChartPosition {}
 
 /** `x` and `y` anchor the label's baseline: at its middle on the x axis, at its end on the y axis. */
 export interface AxisTick extends ChartPosition {
