@@ -43,6 +43,7 @@ export default defineConfig({
       },
   projects: [
     { name: "flows", testMatch: "e2e/flows/*.flow.ts" },
+    { name: "bench", testMatch: "bench/screens.timing.ts" },
     ...SCREENSHOT_VARIANTS.map(({ name, width, height, colorScheme, locale, textScale }) => ({
       name,
       testMatch: "e2e/screenshots/*.screenshots.ts",

@@ -30,5 +30,7 @@ function createAppProps(): ComponentProps<typeof App> {
 }
 
 const appProps = createAppProps();
+// bench/screens.timing.ts measures the launch from here, after a scenario has generated its data.
+performance.mark("launchStart");
 
 registerRootComponent(() => createElement(App, appProps));

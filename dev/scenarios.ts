@@ -13,6 +13,7 @@ import { videoTimerScenarios } from "./scenarios/videoTimerScenarios";
 const SCENARIOS: Record<string, Scenario> = {
   freshInstall: () => ({}),
   sampleStudies: () => ({ studyTrees: SAMPLE_STUDIES }),
+  oneStudy: () => ({ studyTrees: buildLargeDataset(1_000).slice(0, 1) }),
   largeDataset: () => ({ studyTrees: buildLargeDataset(100_000) }),
   ...appStatusScenarios,
   ...exportScenarios,
