@@ -1,8 +1,8 @@
-import clsx from "clsx";
 import { type ReactElement, useLayoutEffect, useState } from "react";
 import { View } from "react-native";
 
 import type { ElementResult } from "../../domain/standardTime/resultTypes";
+import { useColorTokens } from "../../theme/ThemeScope";
 import { useServices } from "../common/useServices";
 import { calculateRowOffset, type RowDrag } from "./dragGeometry";
 import { ElementRow } from "./ElementRow";
@@ -20,6 +20,7 @@ interface ElementListProps {
 /** Rows are displaced by plain styles, so that a drop resets them in the same commit that reorders them. */
 export function ElementList({ studyId, elementResults, scroller }: ElementListProps): ReactElement {
   const { haptics } = useServices();
+  const { outline } = useColorTokens();
   const [drag, setDrag] = useState<RowDrag | null>(null);
   const [dragController] = useState(
     () =>
@@ -47,10 +48,10 @@ export function ElementList({ studyId, elementResults, scroller }: ElementListPr
             onLayout={({ nativeEvent }) =>
               dragController.rowHeightsById.set(id, nativeEvent.layout.height)
             }
-            className={clsx("border-t border-border", isLifted ? "bg-raised" : "bg-surface")}
+            className="border-t border-border bg-surface"
             style={{
               zIndex: isLifted ? 1 : 0,
-              boxShadow: isLifted ? LIFTED_ROW_SHADOW : undefined,
+              boxShadow: isLifted ? `0 0 0 1px ${outline}, ${LIFTED_ROW_SHADOW}` : undefined,
               transform: [{ translateY: drag ? calculateRowOffset(drag, index) : 0 }],
             }}
           >

@@ -35,7 +35,7 @@ export function OperationHeader({
   const { showActionSheet } = useModals();
   const { operation, elementResults, minutesPerUnit, isIncomplete } = operationResult;
   const summaryParts = [t("operations.elements.count", { count: elementResults.length })];
-  const badgeLabels = hasUnfinishedSession ? [t("studyList.unfinishedSession")] : [];
+  const badgeLabels = hasUnfinishedSession && !isExpanded ? [t("studyList.unfinishedSession")] : [];
   if (minutesPerUnit !== null) {
     const minutes = formatter.formatMinutesPerUnit(minutesPerUnit);
     summaryParts.push(`${minutes} ${formatter.formatMinutesPerUnitLabel(unit)}`);

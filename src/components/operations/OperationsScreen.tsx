@@ -8,7 +8,7 @@ import { FlatList, type ScrollViewProps, View, type ViewStyle } from "react-nati
 import { calculateOperationResult } from "../../domain/standardTime/calculateOperationResult";
 import type { StudyTree } from "../../domain/study/studyTree";
 import { countStudyReadings } from "../../domain/study/studyTreeQueries";
-import type { ScreenProps } from "../../navigation/routeParams";
+import type { ScreenProps, StackParamList } from "../../navigation/routeParams";
 import { Button } from "../common/Button";
 import { EmptyState } from "../common/EmptyState";
 import { IconButton } from "../common/IconButton";
@@ -30,20 +30,20 @@ function renderScrollView(props: ScrollViewProps): ReactElement<ScrollViewProps>
 export function OperationsScreen({ route }: ScreenProps<"Operations">): ReactElement | null {
   const studyTree = useStudyTree(route.params.studyId);
   if (!studyTree) return null;
-  return <OperationsContent studyTree={studyTree} operationId={route.params.operationId} />;
+  return <OperationsContent studyTree={studyTree} params={route.params} />;
 }
 
 interface OperationsContentProps {
   studyTree: StudyTree;
-  operationId: string | undefined;
+  params: StackParamList["Operations"];
 }
 
-function OperationsContent({ studyTree, operationId }: OperationsContentProps): ReactElement {
+function OperationsContent({ studyTree, params }: OperationsContentProps): ReactElement {
   const { t } = useI18n();
   const navigation = useNavigation();
   const { expansion, scroller, toggleOperation, showAddSheet } = useOperationList(
     studyTree,
-    operationId,
+    params,
   );
   const { study, operationTrees } = studyTree;
 

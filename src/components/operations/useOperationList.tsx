@@ -3,6 +3,7 @@ import { useCallback, useEffect, useState } from "react";
 import { findUnfinishedSession } from "../../domain/study/findUnfinishedSession";
 import { MAX_OPERATIONS_PER_STUDY } from "../../domain/study/studyLimits";
 import type { StudyTree } from "../../domain/study/studyTree";
+import type { StackParamList } from "../../navigation/routeParams";
 import { useAppActions } from "../../store/appStoreContext";
 import { useModals } from "../common/modal/useModals";
 import { useToast } from "../common/toast/useToast";
@@ -31,7 +32,7 @@ function findInitialExpansion(studyTree: StudyTree): Expansion | null {
 /** One operation is expanded at a time, which bounds the number of mounted element rows. */
 export function useOperationList(
   studyTree: StudyTree,
-  requestedOperationId: string | undefined,
+  params: StackParamList["Operations"],
 ): OperationList {
   const { t } = useI18n();
   const { showSheet } = useModals();
@@ -41,10 +42,11 @@ export function useOperationList(
   const { study, operationTrees } = studyTree;
   const [expansion, setExpansion] = useState(() => findInitialExpansion(studyTree));
 
-  const [handledRequestId, setHandledRequestId] = useState<string>();
-  if (requestedOperationId !== handledRequestId) {
-    setHandledRequestId(requestedOperationId);
-    if (requestedOperationId) setExpansion({ operationId: requestedOperationId });
+  // Each navigation to the mounted screen brings a new `params` object, even with the same id.
+  const [handledParams, setHandledParams] = useState<typeof params>();
+  if (params !== handledParams) {
+    setHandledParams(params);
+    if (params.operationId) setExpansion({ operationId: params.operationId });
   }
 
   const expandedIndex = operationTrees.findIndex(

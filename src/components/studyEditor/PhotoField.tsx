@@ -68,16 +68,16 @@ export function PhotoField({ control, picker }: PhotoFieldProps): ReactElement {
         </View>
       </View>
       {error && (
-        <View aria-live="polite">
-          <Banner
-            icon={CameraOffIcon}
-            message={t(`studyEditor.photo.${error}`)}
-            action={
-              error === "pickFailed"
-                ? undefined
-                : { label: t("common.openSettings"), onPress: () => void system.openAppSettings() }
-            }
-          />
+        <View aria-live="polite" className="gap-2">
+          <Banner icon={CameraOffIcon} message={t(`studyEditor.photo.${error}`)} />
+          {error !== "pickFailed" && (
+            <Button
+              variant="secondary"
+              size="compact"
+              label={t("common.openSettings")}
+              onPress={() => void system.openAppSettings()}
+            />
+          )}
         </View>
       )}
     </View>

@@ -64,7 +64,7 @@ describe("cards", () => {
     await renderApp({ studyTrees: [TIMED_STUDY] });
     await pressButton(/^Upper stitching/);
 
-    expect(screen.getByText("Bottleneck")).toBeOnTheScreen();
+    expect(screen.getByRole("heading", { name: "Upper stitching" })).toBeOnTheScreen();
   });
 
   it("mounts only the first cards of 1,000 studies", async () => {
