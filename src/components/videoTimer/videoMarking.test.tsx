@@ -126,19 +126,22 @@ describe("marking", () => {
     expect(getClock()).toHaveTextContent("00:05.00");
   });
 
-  it("times an operation that had no elements, and pauses while one is named", async () => {
-    const services = await openVideoTimer({ elementNames: [] });
-    await playFor(services, 1_000);
+  it.each(["Add element", "Add the first element"])(
+    "pauses while %s names an element, then times it",
+    async (buttonName) => {
+      const services = await openVideoTimer({ elementNames: [] });
+      await playFor(services, 1_000);
 
-    await pressButton("Add element");
-    await advanceTime(services, 8_000);
-    await fillField("Element name", "Glue");
-    await pressButton("Add");
-    await touchButton("Mark");
-    await markPositions(4_000);
+      await pressButton(buttonName);
+      await advanceTime(services, 8_000);
+      await fillField("Element name", "Glue");
+      await pressButton("Add");
+      await touchButton("Mark");
+      await markPositions(4_000);
 
-    expect(await loadStoredSessions(services)).toEqual([["Glue 1000-4000"]]);
-  });
+      expect(await loadStoredSessions(services)).toEqual([["Glue 1000-4000"]]);
+    },
+  );
 });
 
 describe("transport", () => {

@@ -1,11 +1,12 @@
 import clsx from "clsx";
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { Pressable, View } from "react-native";
 import { useStore } from "zustand";
 
 import { AppText } from "../../common/AppText";
 import { useI18n } from "../../common/useI18n";
 import { TouchDownPressable } from "../../timer/TouchDownPressable";
+import { useAddElementSheet } from "../../timer/useAddElementSheet";
 import type { TimerSession } from "../../timer/useTimerSession";
 import { getElementName } from "../getElementName";
 import type { PlaybackController } from "../playback/PlaybackController";
@@ -45,20 +46,44 @@ export function MarkButton({ timer, playback, isCompact }: MarkButtonProps): Rea
   const { t } = useI18n();
   const { cursor, sequence } = timer;
   const { startMs } = timer.state.interval;
-  const name = cursor && getElementName(sequence, cursor.elementId);
-  const description = name
-    ? t(startMs === null ? "videoTimer.marking.startOf" : "videoTimer.marking.endOf", { name })
-    : t("timer.rejections.noElements");
+  const showAddElementSheet = useAddElementSheet(timer);
+  const frameClassName = clsx(
+    "mx-4 justify-center rounded-[20px] bg-accent px-5 active:opacity-80",
+    isCompact ? "h-[68px]" : "h-[92px]",
+  );
 
+  if (!cursor) {
+    return (
+      <Pressable
+        role="button"
+        className={frameClassName}
+        onPress={() => {
+          playback.pause();
+          showAddElementSheet();
+        }}
+      >
+        <AppText
+          variant="subtitle"
+          weight="bold"
+          tone="onAccent"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          className="text-center"
+        >
+          {t("videoTimer.marking.addFirstElement")}
+        </AppText>
+      </Pressable>
+    );
+  }
+
+  const description = t(
+    startMs === null ? "videoTimer.marking.startOf" : "videoTimer.marking.endOf",
+    { name: getElementName(sequence, cursor.elementId) },
+  );
   return (
     <TouchDownPressable
       aria-label={t("videoTimer.marking.mark")}
       accessibilityHint={description}
-      className={clsx(
-        "mx-4 justify-center rounded-[20px] bg-accent px-5 active:opacity-80",
-        isCompact ? "h-[68px]" : "h-[92px]",
-        !cursor && "opacity-60",
-      )}
+      className={frameClassName}
       onTouchDown={() => timer.dispatch({ type: "mark", positionMs: playback.readPositionMs() })}
     >
       <View className="flex-row items-center justify-between gap-3">
@@ -84,18 +109,16 @@ export function MarkButton({ timer, playback, isCompact }: MarkButtonProps): Rea
         >
           {description}
         </AppText>
-        {cursor && (
-          <AppText
-            variant="secondary"
-            weight="medium"
-            tone="onAccent"
-            isTabular
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
-            className="shrink-0"
-          >
-            {t("videoTimer.reading.cycle", { cycle: cursor.cycle })}
-          </AppText>
-        )}
+        <AppText
+          variant="secondary"
+          weight="medium"
+          tone="onAccent"
+          isTabular
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          className="shrink-0"
+        >
+          {t("videoTimer.reading.cycle", { cycle: cursor.cycle })}
+        </AppText>
       </View>
     </TouchDownPressable>
   );

@@ -1,7 +1,7 @@
 import clsx from "clsx";
 import ScissorsIcon from "lucide-react-native/icons/scissors";
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import type { Reading } from "../../../domain/study/studySchemas";
 import type { TimingTransition } from "../../../domain/timing/timingTypes";
@@ -15,6 +15,7 @@ import { TransportControls } from "../playback/TransportControls";
 import { MarkButton } from "./MarkButton";
 import { MarkingHint } from "./MarkingHint";
 import { ReadingList } from "./ReadingList";
+import { getReadingRowHeight } from "./ReadingRow";
 
 interface MarkingPanelProps {
   timer: TimerSession;
@@ -34,6 +35,7 @@ export function MarkingPanel({
 }: MarkingPanelProps): ReactElement {
   const { t } = useI18n();
   const { readings, interval } = timer.state;
+  const rowHeight = getReadingRowHeight(useWindowDimensions().fontScale);
   const transport = <TransportControls playback={playback} isCompact={isCompact} />;
 
   function seekAfterUndo({ seekPositionMs }: TimingTransition): void {
@@ -43,7 +45,7 @@ export function MarkingPanel({
   return (
     <View className={clsx("grow pb-2", isCompact ? "gap-1.5" : "gap-2")}>
       {!isLandscape && transport}
-      <View className={clsx("mx-4 grow", !isLandscape && "min-h-[54px]")}>
+      <View className="mx-4 grow" style={{ minHeight: isLandscape ? 0 : rowHeight }}>
         <View className="absolute inset-0">
           {readings.length > 0 ? (
             <ReadingList

@@ -6,5 +6,7 @@ export function describeVideo({
   videoLabel,
   videoDurationMs = 0,
 }: Pick<Session, "videoLabel" | "videoDurationMs">): string {
-  return [videoLabel, formatWholeSecondClock(videoDurationMs)].filter(Boolean).join(" · ");
+  return [videoLabel, formatWholeSecondClock(videoDurationMs)]
+    .filter(Boolean)
+    .join("\u00a0·\u00a0");
 }
