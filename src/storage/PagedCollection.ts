@@ -29,7 +29,7 @@ export class PagedCollection<Item extends { id: string }> {
   constructor(options: PagedCollectionOptions<Item>) {
     this.options = options;
     this.pages = options.pages;
-    for (const page of this.pages) this.indexPage(page);
+    this.indexRecords();
   }
 
   get pageCount(): number {
@@ -76,17 +76,32 @@ export class PagedCollection<Item extends { id: string }> {
     this.markPagesDirty(damagedPages);
   }
 
-  /** A record whose id is already indexed counts as invalid. */
-  private indexPage(page: Page<Item>): void {
+  /** Detects a repeated id by the size of the index, which saves a lookup per record at launch. */
+  private indexRecords(): void {
     const { pagesByRecordId } = this;
-    page.records = page.records.filter((record) => {
-      if (pagesByRecordId.has(record.id)) {
-        page.invalidValues.push(record);
-        return false;
+    let recordCount = 0;
+    for (const page of this.pages) {
+      page.records.forEach((record) => {
+        pagesByRecordId.set(record.id, page);
+      });
+      recordCount += page.records.length;
+    }
+    if (pagesByRecordId.size < recordCount) this.invalidateRepeatedIds();
+  }
+
+  /** Keeps the first record with each id, and treats the others as invalid values. */
+  private invalidateRepeatedIds(): void {
+    this.pagesByRecordId.clear();
+    for (const page of this.pages) {
+      for (const record of page.records.splice(0)) {
+        if (this.pagesByRecordId.has(record.id)) {
+          page.invalidValues.push(record);
+        } else {
+          page.records.push(record);
+          this.pagesByRecordId.set(record.id, page);
+        }
       }
-      pagesByRecordId.set(record.id, page);
-      return true;
-    });
+    }
   }
 
   private putRecord(record: Item): Page<Item> {

@@ -13,7 +13,7 @@ import type { SessionActions } from "./appStoreTypes";
 import type { StoreContext } from "./StoreContext";
 
 /** Readings advance `updatedAt` at most this often, so most taps write a single page. */
-const UPDATED_AT_INTERVAL_MS = 60_000;
+const UPDATED_AT_INTERVAL_MS = 5 * 60_000;
 
 export function createSessionActions(context: StoreContext): SessionActions {
   function assertValidReading(reading: Reading): void {
