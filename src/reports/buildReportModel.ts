@@ -10,6 +10,7 @@ import type { Session } from "../domain/study/studySchemas";
 import type { ElementTree, StudyTree } from "../domain/study/studyTree";
 import type { I18n } from "../i18n/createI18n";
 import { describeElementMarks } from "../i18n/describeResults";
+import { describeSession } from "../i18n/describeSession";
 import { getPaperSize } from "./paperSizes";
 import type {
   ReportDetail,
@@ -48,12 +49,6 @@ function listDetails({ studyTree, i18n, exportDate }: ReportRequest): ReportDeta
     { label: t("report.details.timed"), value: describeTimingDates(studyTree, i18n) },
     { label: t("report.details.exported"), value: formatter.formatDate(exportDate.toISOString()) },
   ].filter(({ value }) => value !== "");
-}
-
-function describeSession({ startedAt, mode, videoLabel }: Session, { t, formatter }: I18n): string {
-  return [formatter.formatDateTime(startedAt), t(`readings.modes.${mode}`), videoLabel]
-    .filter(Boolean)
-    .join(" · ");
 }
 
 function listOperations(studyTree: StudyTree, i18n: I18n): ReportOperation[] {

@@ -17,7 +17,7 @@ export const EXPORT_STEPS = ["building", "saving", "sharing"] as const;
 
 export type ExportStep = (typeof EXPORT_STEPS)[number];
 
-export type ExportStatus =
+type ExportStatus =
   | { state: "idle" }
   | { state: "running"; step: ExportStep }
   | { state: "failed"; step: ExportStep; errorMessage: string };

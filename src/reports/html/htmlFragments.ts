@@ -6,7 +6,7 @@ import type { ReportOperation } from "../reportModel";
  * WebKit does not repeat `thead` on a new page. A longer table is therefore split into several
  * tables, each with its header, that no page break cuts.
  */
-export const MAX_TABLE_ROW_COUNT = 15;
+export const MAX_TABLE_ROW_COUNT = 12;
 
 /** Returns an element whose only child is `text`, escaped. */
 export function renderText(tagName: string, text: string, className?: string): string {

@@ -34,7 +34,8 @@ h3 { font-size: 9pt; padding: 12pt 0 2pt; }
 h3 span, .muted, dt { font-weight: normal; color: var(--muted); }
 .block { break-inside: avoid; page-break-inside: avoid; }
 .overview { min-height: ${Math.floor((heightPt - 2 * marginPt) / WEBKIT_PRINT_SCALE) - FOOTER_HEIGHT_PT}pt; }
-.overview + .block { break-after: page; page-break-after: always; }
+/* This margin fills the first page, and wastes little when long notes overflow it. */
+.overview + .block { margin-bottom: 70pt; }
 .notes { white-space: pre-wrap; }
 
 .badge { display: inline-block; padding: 1pt 5pt; border-radius: 8pt; font-size: 7pt; font-weight: 600; vertical-align: 1pt; white-space: nowrap; }
@@ -47,6 +48,7 @@ h2 .badge { font-size: 8pt; padding: 2pt 6pt; margin-left: 3pt; vertical-align: 
 header { display: flex; align-items: flex-start; }
 header > div { flex: 1; }
 header img { max-width: 120pt; max-height: 80pt; margin-left: 16pt; border-radius: 8pt; }
+header img.large { max-width: 240pt; max-height: 200pt; }
 .eyebrow { font-size: 8.5pt; font-weight: 600; letter-spacing: 0.3pt; text-transform: uppercase; color: var(--muted); }
 dl { display: flex; flex-wrap: wrap; margin-top: 3pt; }
 dl > div { margin: 6pt 18pt 0 0; }
@@ -75,7 +77,8 @@ table { width: 100%; margin-top: 2pt; border-collapse: collapse; }
 th, td { padding: 4pt 0 4pt 9pt; border-bottom: 0.75pt solid var(--border); text-align: right; white-space: nowrap; }
 th { font-size: 7.5pt; font-weight: 600; color: var(--muted); vertical-align: bottom; }
 th:first-child, td:first-child { padding-left: 0; text-align: left; white-space: normal; }
-.elements th { width: 8%; }
+.elements th { width: 7%; white-space: normal; overflow-wrap: normal; }
+.elements th:nth-child(3), .elements th:nth-child(5), .elements th:nth-child(8) { width: 11%; }
 .elements th:first-child, .readings th:first-child { width: auto; }
 .elements th:nth-child(2) { width: 4%; }
 .elements td:last-child, .total td { font-weight: 700; }

@@ -25,6 +25,7 @@ const LOGO_SVG =
 function renderHeader({
   study,
   details,
+  sections,
   photoBase64,
   damagedDataWarning,
   i18n,
@@ -33,7 +34,9 @@ function renderHeader({
     `<header><div>${renderText("p", i18n.t("report.title"), "eyebrow")}`,
     renderText("h1", study.title, study.title.length > MAX_LARGE_TITLE_LENGTH ? "long" : undefined),
     `<dl>${joinMarkup(details, ({ label, value }) => `<div>${renderText("dt", label)}${renderText("dd", value)}</div>`)}</dl></div>`,
-    photoBase64 === null ? "" : `<img alt="" src="data:image/jpeg;base64,${photoBase64}">`,
+    photoBase64 === null
+      ? ""
+      : `<img class="${sections.summary ? "" : "large"}" alt="" src="data:image/jpeg;base64,${photoBase64}">`,
     `</header>${renderWarning(damagedDataWarning)}`,
   ].join("");
 }

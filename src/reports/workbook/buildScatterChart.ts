@@ -68,6 +68,8 @@ export function buildScatterChart(element: ReportElement, model: ReportModel): S
     yAxisTitle: t(`common.timeUnits.${formatter.timeDisplay}`),
     xAxisMax,
     xAxisStep: listReadingNumberTicks(xAxisMax, MAX_X_TICK_COUNT)[0] ?? 1,
+    // With identical times, an automatic axis would span only the float error of their mean.
+    isYAxisFromZero: new Set(y.cachedValues).size === 1,
     series,
   };
 }

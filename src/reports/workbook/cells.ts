@@ -6,6 +6,7 @@ import {
 } from "../../domain/numbers/decimalCounts";
 import { convertSecondsToUnit } from "../../domain/numbers/timeUnits";
 import type { TimeDisplay } from "../../domain/preferences/preferencesSchema";
+import { MAX_NAME_LENGTH } from "../../domain/study/studyLimits";
 import { MISSING_VALUE } from "../../i18n/createFormatter";
 import type { CellStyleName } from "../xlsx/renderStylesXml";
 import type { Cell, Row } from "../xlsx/sheetTypes";
@@ -27,8 +28,8 @@ export const QUOTIENT_HALF_UP_FACTOR = "(1+1E-12)";
 
 const STORED_DIGIT_COUNT = 14;
 const MIN_COLUMN_WIDTH = 8;
-const MAX_COLUMN_WIDTH = 38;
 const COLUMN_PADDING = 4;
+const MAX_COLUMN_WIDTH = MAX_NAME_LENGTH + COLUMN_PADDING;
 
 export function quoteFormulaText(text: string): string {
   return `"${text.replace(/"/g, '""')}"`;
@@ -87,7 +88,7 @@ function measureCell(cell: Cell | undefined): number {
   return String(Math.floor(cell.value)).length + (cell.numberFormat?.length ?? 0);
 }
 
-/** Returns a width per column, in characters. Longer text wraps. */
+/** Returns a width per column, in characters. */
 export function fitColumnWidths(rows: readonly Row[]): number[] {
   const lengths: number[] = [];
   for (const row of rows) {

@@ -213,6 +213,14 @@ describe("drawings", () => {
     ]);
   });
 
+  it("start the y axis at zero when the times are identical", () => {
+    const workbook = exportWorkbook(buildOneElementStudy({ readings: [9_100, 9_100] }));
+
+    expect(workbook.getPartXml("xl/charts/chart4_1.xml")).toContain(
+      '<c:axId val="2"/><c:scaling><c:min val="0"/>',
+    );
+  });
+
   it("embed the photo's bytes", () => {
     const parts = unzipSync(writeWorkbook(buildSampleReportModel(UPPER_STITCHING)));
 

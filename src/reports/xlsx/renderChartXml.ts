@@ -55,7 +55,7 @@ export function renderChartXml(chart: ScatterChart): string {
     `<c:valAx><c:axId val="1"/><c:scaling><c:max val="${chart.xAxisMax}"/><c:min val="0"/></c:scaling><c:delete val="0"/><c:axPos val="b"/>`,
     renderAxisLabels(chart.xAxisTitle),
     `<c:crossAx val="2"/><c:crosses val="min"/><c:crossBetween val="midCat"/><c:majorUnit val="${chart.xAxisStep}"/></c:valAx>`,
-    `<c:valAx><c:axId val="2"/><c:scaling/><c:delete val="0"/><c:axPos val="l"/><c:majorGridlines>${GRID_LINE}</c:majorGridlines>`,
+    `<c:valAx><c:axId val="2"/><c:scaling>${chart.isYAxisFromZero ? '<c:min val="0"/>' : ""}</c:scaling><c:delete val="0"/><c:axPos val="l"/><c:majorGridlines>${GRID_LINE}</c:majorGridlines>`,
     renderAxisLabels(chart.yAxisTitle),
     '<c:crossAx val="1"/><c:crosses val="min"/><c:crossBetween val="midCat"/></c:valAx>',
     `</c:plotArea><c:legend><c:legendPos val="b"/><c:overlay val="0"/>${LABEL_TEXT}</c:legend>`,

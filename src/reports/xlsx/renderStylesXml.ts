@@ -70,7 +70,7 @@ function renderCellXf({ style: styleName, numberFormat }: CellFormat, index: num
   return (
     `<xf numFmtId="${numberFormatId}" fontId="${index + 1}" fillId="${fillId}" borderId="${style.hasBorder ? 1 : 0}" xfId="0"` +
     ' applyNumberFormat="1" applyFont="1" applyFill="1" applyBorder="1" applyAlignment="1">' +
-    `<alignment horizontal="${style.horizontal}" vertical="${style.vertical ?? "center"}" wrapText="${style.isSingleLine ? 0 : 1}" indent="1"/></xf>`
+    `<alignment horizontal="${style.horizontal}" vertical="${style.vertical ?? "center"}" wrapText="${style.isSingleLine ? 0 : 1}" indent="${style.horizontal === "left" ? 1 : 0}"/></xf>`
   );
 }
 

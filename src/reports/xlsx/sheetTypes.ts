@@ -32,11 +32,13 @@ export interface ScatterChart {
   /** The x axis runs from 0 to this value. Points outside it are not drawn. */
   xAxisMax: number;
   xAxisStep: number;
+  /** Otherwise the y axis is automatic at both ends, so that it follows edits. */
+  isYAxisFromZero: boolean;
   series: readonly ScatterSeries[];
 }
 
 /** The zero-based top-left cell, and the size. */
-export interface DrawingFrame {
+interface DrawingFrame {
   columnIndex: number;
   rowIndex: number;
   widthPt: number;
