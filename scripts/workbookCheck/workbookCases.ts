@@ -14,7 +14,7 @@ export interface CellEdit {
   value: number;
 }
 
-export interface WorkbookCase {
+interface WorkbookCase {
   name: string;
   exportedModel: ReportModel;
   edits: CellEdit[];
