@@ -61,7 +61,7 @@ export function buildSession(overrides: Partial<Session> = {}): Session {
   };
 }
 
-export function buildStudy(overrides: Partial<Study> = {}): Study {
+function buildStudy(overrides: Partial<Study> = {}): Study {
   return {
     id: "study",
     title: "Upper stitching",
