@@ -3,12 +3,16 @@ import type { ReactElement } from "react";
 import { useWindowDimensions, View } from "react-native";
 
 import { calculateObservedTime } from "../../domain/standardTime/calculateObservedTime";
-import { getElementIndex, type SequenceCursor } from "../../domain/timing/elementSequence";
+import {
+  getElementIndex,
+  getElementName,
+  type SequenceCursor,
+} from "../../domain/timing/elementSequence";
 import { useAppState } from "../../store/appStoreContext";
 import { AppText } from "../common/AppText";
 import { Icon } from "../common/Icon";
 import { useI18n } from "../common/useI18n";
-import { selectOperationTree } from "../timer/createTimerController";
+import { selectOperationTree } from "../timer/selectOperationTree";
 import { RunningClock } from "./RunningClock";
 import type { LiveTimer } from "./useLiveTimer";
 
@@ -44,7 +48,7 @@ export function ElementReadout({ liveTimer, cursor }: ElementReadoutProps): Reac
   const { timer, status, stopwatch } = liveTimer;
   const { sequence, state } = timer;
   const elementIndex = getElementIndex(sequence, cursor.elementId);
-  const name = sequence.elements[elementIndex]?.name ?? "";
+  const name = getElementName(sequence, cursor.elementId);
   const meanSeconds = useAppState((appState) => {
     const elementTree = selectOperationTree(appState, timer)?.elementTrees[elementIndex];
     return elementTree ? calculateObservedTime(elementTree.readings).observedSeconds : null;

@@ -114,7 +114,7 @@ describe("timing", () => {
 });
 
 describe("pause", () => {
-  async function runThenPause({ clock }, runningMs, pausedMs) {
+  async function simulatePause({ clock }, runningMs, pausedMs) {
     clock.advanceTime(runningMs);
     await touchButton("Pause");
     clock.advanceTime(pausedMs);
@@ -122,9 +122,9 @@ describe("pause", () => {
 
   it("excludes the time of every pause", async () => {
     const services = await startLiveTimer();
-    await runThenPause(services, 2_000, 10_000);
+    await simulatePause(services, 2_000, 10_000);
     await touchButton("Resume");
-    await runThenPause(services, 3_000, 20_000);
+    await simulatePause(services, 3_000, 20_000);
     await touchButton("Resume");
     await timeElements(services, 1_000);
 
@@ -133,7 +133,7 @@ describe("pause", () => {
 
   it("records nothing for a tap, and says why", async () => {
     const services = await startLiveTimer();
-    await runThenPause(services, 2_000, 1_000);
+    await simulatePause(services, 2_000, 1_000);
     await touchButton("Paused");
 
     expect(readDurationsMs(services)).toEqual([]);
@@ -142,7 +142,7 @@ describe("pause", () => {
 
   it("restarts the element chosen by its chip", async () => {
     const services = await startLiveTimer();
-    await runThenPause(services, 9_000, 1_000);
+    await simulatePause(services, 9_000, 1_000);
     await pressButton("B");
     await pressButton("Restart element");
     await touchButton("Resume");
@@ -180,7 +180,7 @@ describe("after a kill", () => {
 });
 
 describe("after a return from the background", () => {
-  async function spendInBackground({ system, clock }, durationMs) {
+  async function simulateBackgroundPeriod({ system, clock }, durationMs) {
     await act(async () => {
       system.setForeground(false);
       clock.advanceTime(durationMs);
@@ -188,9 +188,9 @@ describe("after a return from the background", () => {
     });
   }
 
-  it("gives the time away and offers to flag the element, which kept running", async () => {
+  it("shows the background duration and offers to flag the element, which kept running", async () => {
     const services = await startLiveTimer();
-    await spendInBackground(services, 125_000);
+    await simulateBackgroundPeriod(services, 125_000);
     expect(screen.getByText("You were away for 02:05.")).toBeOnTheScreen();
 
     await pressButton("Flag element");
@@ -201,7 +201,7 @@ describe("after a return from the background", () => {
 
   it("removes the banner at the next tap", async () => {
     const services = await startLiveTimer();
-    await spendInBackground(services, 5_000);
+    await simulateBackgroundPeriod(services, 5_000);
     await timeElements(services, 1_000);
 
     expect(screen.queryByText(/You were away/)).toBeNull();
@@ -210,7 +210,7 @@ describe("after a return from the background", () => {
   it("shows no banner while paused", async () => {
     const services = await startLiveTimer();
     await touchButton("Pause");
-    await spendInBackground(services, 5_000);
+    await simulateBackgroundPeriod(services, 5_000);
     await touchButton("Resume");
 
     expect(screen.queryByText(/You were away/)).toBeNull();

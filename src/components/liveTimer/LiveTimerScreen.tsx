@@ -5,6 +5,7 @@ import type { ScreenProps, TimerParams } from "../../navigation/routeParams";
 import { ThemeScope } from "../../theme/ThemeScope";
 import { Screen } from "../common/Screen";
 import { useI18n } from "../common/useI18n";
+import { DoubleTapGuard } from "../timer/DoubleTapGuard";
 import { PeriodicSwitch } from "../timer/PeriodicSwitch";
 import { TimerElementChips } from "../timer/TimerElementChips";
 import { TimerHeader } from "../timer/TimerHeader";
@@ -26,7 +27,7 @@ function LiveTimerContent(params: TimerParams): ReactElement {
         <TimerHeader
           title={timer.operationName}
           subtitle={t("liveTimer.title")}
-          onFinish={status === "ready" ? undefined : timer.finish}
+          onFinish={status === "ready" ? undefined : timer.finishSession}
         />
       }
     >
@@ -47,6 +48,7 @@ function LiveTimerContent(params: TimerParams): ReactElement {
       ) : (
         <NoElementsState timer={timer} />
       )}
+      <DoubleTapGuard key={timer.state.interval.startMs === null ? "idle" : "started"} />
     </Screen>
   );
 }

@@ -7,7 +7,7 @@ import { View } from "react-native";
 
 import {
   advanceCursor,
-  getElementIndex,
+  getElementName,
   type SequenceCursor,
 } from "../../domain/timing/elementSequence";
 import { AppText } from "../common/AppText";
@@ -53,15 +53,12 @@ function StartPanel({ liveTimer, cursor }: TimingPanelProps): ReactElement {
 function RunningPanel({ liveTimer, cursor }: TimingPanelProps): ReactElement {
   const { t } = useI18n();
   const { sequence, state } = liveTimer.timer;
-
-  function getElementName({ elementId }: SequenceCursor): string {
-    return sequence.elements[getElementIndex(sequence, elementId)]?.name ?? "";
-  }
+  const nextElementName = getElementName(sequence, advanceCursor(sequence, cursor).elementId);
 
   return (
     <TouchDownPressable
       aria-label={t("liveTimer.running.label", {
-        name: getElementName(cursor),
+        name: getElementName(sequence, cursor.elementId),
         cycle: cursor.cycle,
       })}
       className={clsx(
@@ -76,13 +73,13 @@ function RunningPanel({ liveTimer, cursor }: TimingPanelProps): ReactElement {
         {t("liveTimer.running.hint")}
       </AppText>
       <AppText variant="secondary" tone="onAccent" numberOfLines={1} className="text-center">
-        {t("liveTimer.running.next", { name: getElementName(advanceCursor(sequence, cursor)) })}
+        {t("liveTimer.running.next", { name: nextElementName })}
       </AppText>
     </TouchDownPressable>
   );
 }
 
-/** Still answers a touch, so that an analyst who is not looking feels the rejection. */
+/** Handles a touch, so that a tap while paused plays the rejection haptic. */
 function PausedPanel({ liveTimer, cursor }: TimingPanelProps): ReactElement {
   const { t } = useI18n();
   return (

@@ -7,7 +7,7 @@ import { useAppActions } from "../../store/appStoreContext";
 import { Icon } from "../common/Icon";
 import type { RowDragController } from "./RowDragController";
 
-/** Below the scroll view's own threshold, so that the drag wins. */
+/** Below the scroll view's own threshold, so that the drag gesture activates first. */
 const ACTIVATION_DISTANCE = 2;
 
 interface DragHandleProps {

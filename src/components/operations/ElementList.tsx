@@ -9,7 +9,7 @@ import { ElementRow } from "./ElementRow";
 import { RowDragController } from "./RowDragController";
 import type { ListScroller } from "./useListScroller";
 
-const LIFTED_ROW_SHADOW = "0 4px 16px rgba(0, 0, 0, 0.3)";
+const DRAGGED_ROW_SHADOW = "0 4px 16px rgba(0, 0, 0, 0.3)";
 
 interface ElementListProps {
   studyId: string;
@@ -39,7 +39,7 @@ export function ElementList({ studyId, elementResults, scroller }: ElementListPr
     <View className="z-10 bg-inset">
       {elementResults.map((elementResult, index) => {
         const { id } = elementResult.element;
-        const isLifted = drag?.sourceIndex === index;
+        const isDragged = drag?.sourceIndex === index;
         return (
           <View
             key={id}
@@ -50,8 +50,8 @@ export function ElementList({ studyId, elementResults, scroller }: ElementListPr
             }
             className="border-t border-border bg-surface"
             style={{
-              zIndex: isLifted ? 1 : 0,
-              boxShadow: isLifted ? `0 0 0 1px ${outline}, ${LIFTED_ROW_SHADOW}` : undefined,
+              zIndex: isDragged ? 1 : 0,
+              boxShadow: isDragged ? `0 0 0 1px ${outline}, ${DRAGGED_ROW_SHADOW}` : undefined,
               transform: [{ translateY: drag ? calculateRowOffset(drag, index) : 0 }],
             }}
           >

@@ -40,7 +40,7 @@ export const ElementRow = memo(function ElementRow({
     rating: formatter.formatPercent(elementResult.ratingPercent),
     allowance: formatter.formatPercent(elementResult.allowancePercent),
   });
-  const spokenParts = [
+  const accessibilityLabelParts = [
     `${position.index + 1}. ${element.name}`,
     factors,
     t("common.readingCount", { count: readings.length }),
@@ -60,7 +60,7 @@ export const ElementRow = memo(function ElementRow({
     <View className="flex-row">
       <Pressable
         role="button"
-        aria-label={spokenParts.filter(Boolean).join(", ")}
+        aria-label={accessibilityLabelParts.filter(Boolean).join(", ")}
         onPress={() => {
           Keyboard.dismiss();
           navigation.navigate("ElementEditor", { studyId, elementId: element.id });

@@ -12,14 +12,14 @@ interface OpenSessionButtonProps {
   studyId: string;
   session: Session;
   /** Identifies the session to screen readers. */
-  subject: string;
+  sessionLabel: string;
 }
 
 /** Resumes an unfinished session or reopens a video session. Renders nothing for any other. */
 export function OpenSessionButton({
   studyId,
   session,
-  subject,
+  sessionLabel,
 }: OpenSessionButtonProps): ReactElement | null {
   const { t } = useI18n();
   const openTimer = useOpenTimer();
@@ -35,7 +35,7 @@ export function OpenSessionButton({
       variant={isResumable && !isLocked ? "accent" : "secondary"}
       icon={isLocked ? LockIcon : undefined}
       label={label}
-      aria-label={`${label}, ${subject}`}
+      aria-label={`${label}, ${sessionLabel}`}
       onPress={() => openTimer({ studyId, operationId, sessionId, mode })}
     />
   );

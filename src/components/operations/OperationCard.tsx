@@ -9,9 +9,9 @@ import { useI18n } from "../common/useI18n";
 import { ElementEntryRow } from "./ElementEntryRow";
 import { ElementList } from "./ElementList";
 import type { ListPosition } from "./listMoveActions";
+import { OpenTimerButtons } from "./OpenTimerButtons";
 import { OperationHeader } from "./OperationHeader";
 import { SessionList } from "./SessionList";
-import { TimerButtons } from "./TimerButtons";
 import { useElementEntry } from "./useElementEntry";
 import type { ListScroller } from "./useListScroller";
 import { useOperationMenuActions } from "./useOperationMenuActions";
@@ -66,9 +66,9 @@ export const OperationCard = memo(function OperationCard({
           <ElementEntryRow
             entry={entry}
             isAutoFocused={isEntryAutoFocused}
-            onFocusedLayout={scroller.revealFocusedInput}
+            onFocusedLayout={scroller.scrollToFocusedInput}
           />
-          <TimerButtons operation={operation} onBeforeOpen={entry.submitText} />
+          <OpenTimerButtons operation={operation} onBeforeOpen={entry.submitText} />
           {sessions.length > 0 && <SessionList operationTree={operationTree} />}
         </>
       )}

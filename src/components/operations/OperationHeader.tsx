@@ -1,4 +1,4 @@
-import clsx from "clsx";
+import { clsx } from "clsx";
 import ChevronDownIcon from "lucide-react-native/icons/chevron-down";
 import EllipsisIcon from "lucide-react-native/icons/ellipsis";
 import type { ReactElement } from "react";

@@ -131,7 +131,7 @@ describe("operations", () => {
     expect(listOperationNames()).toEqual(["Pack"]);
   });
 
-  it("leads on to Results", async () => {
+  it("navigates to Results", async () => {
     await renderOperations();
     await pressButton("See results");
 
@@ -224,7 +224,7 @@ describe("elements", () => {
 describe("timers and sessions", () => {
   const VIDEO_SESSION = { mode: "video", videoLabel: "line3.mp4", videoDurationMs: 60_000 };
 
-  it("explains the lock and leads to the Paywall", async () => {
+  it("explains the lock and navigates to the Paywall", async () => {
     await renderOperations([STITCH], { entitlement: buildEntitlement(61) });
     expect(screen.getByText(/Timing needs a subscription/)).toBeOnTheScreen();
     await pressButton("Video timer");

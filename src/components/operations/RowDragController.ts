@@ -10,7 +10,7 @@ interface RowDragOptions {
   scroller: ListScroller;
   /** Receives null when the drag ends. */
   onChange(drag: RowDrag | null): void;
-  /** Called when a row is lifted, and each time it passes another row. */
+  /** Called when a drag starts, and each time it passes another row. */
   onTargetChange(): void;
 }
 
@@ -28,76 +28,80 @@ export class RowDragController {
   /** The rows in display order. */
   rowIds: readonly string[] = [];
   readonly rowHeightsById = new Map<string, number>();
-  private active: ActiveDrag | null = null;
+  private activeDrag: ActiveDrag | null = null;
   private frameId = 0;
 
   constructor(private readonly options: RowDragOptions) {}
 
   startDrag(rowId: string, pointerY: number): void {
-    if (this.active) return;
+    if (this.activeDrag) return;
     const { scroller, onChange, onTargetChange } = this.options;
     const rowHeights = this.rowIds.map((id) => this.rowHeightsById.get(id) ?? 0);
-    const active: ActiveDrag = {
+    const activeDrag: ActiveDrag = {
       drag: calculateRowDrag(rowHeights, this.rowIds.indexOf(rowId), 0),
       rowHeights,
       pointerY,
       startPointerY: pointerY,
       startScrollOffset: scroller.getScrollOffset(),
     };
-    this.active = active;
+    this.activeDrag = activeDrag;
     scroller.measureViewport((viewport) => {
-      active.viewport = viewport;
+      activeDrag.viewport = viewport;
     });
-    onChange(active.drag);
+    onChange(activeDrag.drag);
     onTargetChange();
     this.scheduleAutoScroll();
   }
 
   moveDrag(rowId: string, pointerY: number): void {
-    const active = this.getActiveDrag(rowId);
-    if (!active) return;
-    active.pointerY = pointerY;
-    this.publishDrag(active);
+    const activeDrag = this.getActiveDrag(rowId);
+    if (!activeDrag) return;
+    activeDrag.pointerY = pointerY;
+    this.publishDrag(activeDrag);
   }
 
   /** Returns the final drag, or null when `rowId` was not being dragged. */
   endDrag(rowId: string): RowDrag | null {
-    const active = this.getActiveDrag(rowId);
-    if (!active) return null;
+    const activeDrag = this.getActiveDrag(rowId);
+    if (!activeDrag) return null;
     this.cancelDrag();
-    return active.drag;
+    return activeDrag.drag;
   }
 
   cancelDrag(): void {
     cancelAnimationFrame(this.frameId);
-    this.active = null;
+    this.activeDrag = null;
     this.options.onChange(null);
   }
 
-  /** A second finger on another row's handle does not affect the drag. */
+  /** A second touch on another row's handle does not affect the drag. */
   private getActiveDrag(rowId: string): ActiveDrag | null {
-    return this.active && this.rowIds[this.active.drag.sourceIndex] === rowId ? this.active : null;
+    return this.activeDrag && this.rowIds[this.activeDrag.drag.sourceIndex] === rowId
+      ? this.activeDrag
+      : null;
   }
 
-  private publishDrag(active: ActiveDrag): void {
-    const scrollDistance = this.options.scroller.getScrollOffset() - active.startScrollOffset;
-    const distanceY = active.pointerY - active.startPointerY + scrollDistance;
-    const previousDrag = active.drag;
-    active.drag = calculateRowDrag(active.rowHeights, previousDrag.sourceIndex, distanceY);
-    if (active.drag.offsetY !== previousDrag.offsetY) this.options.onChange(active.drag);
-    if (active.drag.targetIndex !== previousDrag.targetIndex) this.options.onTargetChange();
+  private publishDrag(activeDrag: ActiveDrag): void {
+    const scrollDistance = this.options.scroller.getScrollOffset() - activeDrag.startScrollOffset;
+    const distanceY = activeDrag.pointerY - activeDrag.startPointerY + scrollDistance;
+    const previousDrag = activeDrag.drag;
+    activeDrag.drag = calculateRowDrag(activeDrag.rowHeights, previousDrag.sourceIndex, distanceY);
+    if (activeDrag.drag.offsetY !== previousDrag.offsetY) this.options.onChange(activeDrag.drag);
+    if (activeDrag.drag.targetIndex !== previousDrag.targetIndex) this.options.onTargetChange();
   }
 
   private scheduleAutoScroll(): void {
     this.frameId = requestAnimationFrame(() => {
-      const { active } = this;
-      if (!active) return;
-      const step = active.viewport ? calculateAutoScrollStep(active.pointerY, active.viewport) : 0;
-      const { sourceIndex, offsetY } = active.drag;
+      const { activeDrag } = this;
+      if (!activeDrag) return;
+      const step = activeDrag.viewport
+        ? calculateAutoScrollStep(activeDrag.pointerY, activeDrag.viewport)
+        : 0;
+      const { sourceIndex, offsetY } = activeDrag.drag;
       const canMove =
-        calculateRowDrag(active.rowHeights, sourceIndex, offsetY + step).offsetY !== offsetY;
+        calculateRowDrag(activeDrag.rowHeights, sourceIndex, offsetY + step).offsetY !== offsetY;
       if (canMove) this.options.scroller.scrollBy(step);
-      this.publishDrag(active);
+      this.publishDrag(activeDrag);
       this.scheduleAutoScroll();
     });
   }

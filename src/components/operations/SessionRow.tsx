@@ -53,7 +53,7 @@ export function SessionRow({ studyId, session, readingCount }: SessionRowProps):
           </AppText>
         ) : null}
       </View>
-      <OpenSessionButton studyId={studyId} session={session} subject={date} />
+      <OpenSessionButton studyId={studyId} session={session} sessionLabel={date} />
       <IconButton
         icon={TrashIcon}
         tone="muted"

@@ -20,19 +20,19 @@ export function listMoveActions(
 ): SheetAction[] {
   const lastIndex = itemCount - 1;
   const moves = [
-    { key: "top", icon: ArrowUpToLineIcon, targetIndex: 0, isOffered: index > 1 },
-    { key: "up", icon: ArrowUpIcon, targetIndex: index - 1, isOffered: index > 0 },
-    { key: "down", icon: ArrowDownIcon, targetIndex: index + 1, isOffered: index < lastIndex },
+    { key: "top", icon: ArrowUpToLineIcon, targetIndex: 0, isAvailable: index > 1 },
+    { key: "up", icon: ArrowUpIcon, targetIndex: index - 1, isAvailable: index > 0 },
+    { key: "down", icon: ArrowDownIcon, targetIndex: index + 1, isAvailable: index < lastIndex },
     {
       key: "bottom",
       icon: ArrowDownToLineIcon,
       targetIndex: lastIndex,
-      isOffered: index < lastIndex - 1,
+      isAvailable: index < lastIndex - 1,
     },
   ] as const;
 
   return moves
-    .filter(({ isOffered }) => isOffered)
+    .filter(({ isAvailable }) => isAvailable)
     .map(({ key, icon, targetIndex }) => ({
       label: t(`operations.move.${key}`),
       icon,

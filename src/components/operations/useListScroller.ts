@@ -9,7 +9,7 @@ import type { Viewport } from "./dragGeometry";
 /** Lets a newly expanded or mounted card be measured before the list scrolls to it. */
 const LAYOUT_DELAY_MS = 80;
 /** Keeps the previous card visible. */
-const REVEAL_MARGIN = 80;
+const SCROLL_TOP_MARGIN = 80;
 
 export interface ListScroller {
   listRef: RefObject<FlatList<OperationTree> | null>;
@@ -18,8 +18,8 @@ export interface ListScroller {
   getScrollOffset(): number;
   scrollBy(distanceY: number): void;
   measureViewport(onMeasure: (viewport: Viewport) => void): void;
-  revealIndex(index: number): void;
-  revealFocusedInput(): void;
+  scrollToIndex(index: number): void;
+  scrollToFocusedInput(): void;
 }
 
 /** Scrolls the operation list on behalf of its cards. The result is stable across renders. */
@@ -27,24 +27,24 @@ export function useListScroller(): ListScroller {
   const listRef = useRef<FlatList<OperationTree>>(null);
   const viewportRef = useRef<View>(null);
   const scrollOffsetRef = useRef(0);
-  const revealTimeoutRef = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const scrollTimeoutRef = useRef<ReturnType<typeof setTimeout>>(undefined);
   const isReducedMotion = useReducedMotion();
-  useEffect(() => () => clearTimeout(revealTimeoutRef.current), []);
+  useEffect(() => () => clearTimeout(scrollTimeoutRef.current), []);
 
   return useMemo(() => {
-    function revealIndex(index: number): void {
-      clearTimeout(revealTimeoutRef.current);
-      revealTimeoutRef.current = setTimeout(() => {
+    function scrollToIndex(index: number): void {
+      clearTimeout(scrollTimeoutRef.current);
+      scrollTimeoutRef.current = setTimeout(() => {
         const list = listRef.current;
         if (!list || index >= (list.props.data?.length ?? 0)) return;
-        list.scrollToIndex({ index, viewOffset: REVEAL_MARGIN, animated: !isReducedMotion });
+        list.scrollToIndex({ index, viewOffset: SCROLL_TOP_MARGIN, animated: !isReducedMotion });
       }, LAYOUT_DELAY_MS);
     }
 
     return {
       listRef,
       viewportRef,
-      revealIndex,
+      scrollToIndex,
       listProps: {
         onScroll({ nativeEvent }) {
           scrollOffsetRef.current = nativeEvent.contentOffset.y;
@@ -52,7 +52,7 @@ export function useListScroller(): ListScroller {
         // The card is not mounted yet. Each attempt mounts more cards.
         onScrollToIndexFailed({ index, averageItemLength }) {
           listRef.current?.scrollToOffset({ offset: index * averageItemLength, animated: false });
-          revealIndex(index);
+          scrollToIndex(index);
         },
       },
       getScrollOffset: () => scrollOffsetRef.current,
@@ -65,7 +65,7 @@ export function useListScroller(): ListScroller {
           onMeasure({ top, bottom: top + height }),
         );
       },
-      revealFocusedInput() {
+      scrollToFocusedInput() {
         const scrollView = listRef.current?.getNativeScrollRef();
         (scrollView as KeyboardAwareScrollViewRef | null)?.assureFocusedInputVisible();
       },

@@ -53,7 +53,7 @@ export function useOperationList(
     ({ operation }) => operation.id === expansion?.operationId,
   );
   useEffect(() => {
-    if (expandedIndex >= 0) scroller.revealIndex(expandedIndex);
+    if (expandedIndex >= 0) scroller.scrollToIndex(expandedIndex);
   }, [scroller, expandedIndex]);
 
   const toggleOperation = useCallback((operationId: string) => {

@@ -21,7 +21,11 @@ export function ResumeRow({ operation, session }: UnfinishedSession): ReactEleme
           {t("studyList.unfinishedSession")}
         </AppText>
       </View>
-      <OpenSessionButton studyId={operation.studyId} session={session} subject={operation.name} />
+      <OpenSessionButton
+        studyId={operation.studyId}
+        session={session}
+        sessionLabel={operation.name}
+      />
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import clsx from "clsx";
+import { clsx } from "clsx";
 import { memo, type ReactElement } from "react";
 import { Pressable, useWindowDimensions, View } from "react-native";
 
@@ -39,7 +39,7 @@ export const StudyCard = memo(function StudyCard({
   const unitLabel = formatter.formatMinutesPerUnitLabel(study.unit);
   const isStacked =
     width / fontScale < MIN_TWO_COLUMN_WIDTH || study.title.length > MAX_TWO_COLUMN_TITLE_LENGTH;
-  const spokenParts = [
+  const accessibilityLabelParts = [
     study.title,
     details,
     date,
@@ -51,7 +51,7 @@ export const StudyCard = memo(function StudyCard({
     <Card className="mb-3">
       <Pressable
         role="button"
-        aria-label={spokenParts.filter(Boolean).join(", ")}
+        aria-label={accessibilityLabelParts.filter(Boolean).join(", ")}
         onPress={() => commands.openResults(study.id)}
         onLongPress={() => commands.showMenu(studyTree)}
         {...buildAccessibilityActionProps(commands.listMenuActions(studyTree))}

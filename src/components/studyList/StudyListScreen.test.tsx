@@ -168,13 +168,22 @@ describe("duplication", () => {
     expect(services.photos.files.has(copy.photoUri)).toBe(true);
   });
 
-  it("leaves the readings out on request", async () => {
+  it("omits the readings on request", async () => {
     await renderApp({ studyTrees: [TIMED_STUDY] });
     await chooseMenuAction("Upper stitching", "Duplicate without readings");
 
     expect(listButtonLabels(/\(copy\)/)).toEqual([
       "Upper stitching (copy), Runner 240, 10 Jan 2027, Incomplete",
     ]);
+  });
+
+  it("hides the toast's Edit action when another screen opens", async () => {
+    await renderApp({ studyTrees: [TIMED_STUDY] });
+    await chooseMenuAction("Upper stitching", "Duplicate with readings");
+    await screen.findByRole("button", { name: "Edit" });
+    await pressButton("New study");
+
+    expect(screen.queryByRole("button", { name: "Edit" })).toBeNull();
   });
 
   it("duplicates a study whose title is at the length limit", async () => {
@@ -193,7 +202,7 @@ describe("an unfinished session", () => {
     expect(screen.getByText(/Your readings were kept/)).toBeOnTheScreen();
   });
 
-  it("leads to the Paywall when timing is locked", async () => {
+  it("navigates to the Paywall when timing is locked", async () => {
     await renderApp({ studyTrees: [INTERRUPTED_STUDY], entitlement: buildEntitlement(61) });
     await pressButton("Resume, Stitch");
 

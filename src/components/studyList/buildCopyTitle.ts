@@ -9,8 +9,8 @@ export function buildCopyTitle(
 ): string {
   for (let number = 1; ; number += 1) {
     const suffix = ` ${t(number === 1 ? "studyList.copySuffix" : "studyList.numberedCopySuffix", { number })}`;
-    const stem = [...title].slice(0, MAX_STUDY_TEXT_LENGTH - suffix.length).join("");
-    const copyTitle = stem.trimEnd() + suffix;
+    const truncatedTitle = [...title].slice(0, MAX_STUDY_TEXT_LENGTH - suffix.length).join("");
+    const copyTitle = truncatedTitle.trimEnd() + suffix;
     if (!existingTitles.has(copyTitle)) return copyTitle;
   }
 }

@@ -4,7 +4,7 @@ import CopyPlusIcon from "lucide-react-native/icons/copy-plus";
 import ListOrderedIcon from "lucide-react-native/icons/list-ordered";
 import PencilIcon from "lucide-react-native/icons/pencil";
 import TrashIcon from "lucide-react-native/icons/trash-2";
-import { useMemo } from "react";
+import { useEffect, useMemo } from "react";
 import { Keyboard } from "react-native";
 
 import type { Study } from "../../domain/study/studySchemas";
@@ -32,6 +32,9 @@ export function useStudyCommands(): StudyCommands {
   const { haptics } = useServices();
   const { showActionSheet, showDialog } = useModals();
   const { showToast, hideToast } = useToast();
+
+  // Inside another study's editor, the Edit action of the duplication toast would replace its params.
+  useEffect(() => navigation.addListener("blur", hideToast), [navigation, hideToast]);
 
   return useMemo(() => {
     async function duplicateStudy(source: Study, includesReadings: boolean): Promise<void> {

@@ -20,7 +20,7 @@ import { FormTextField } from "../common/FormTextField";
 import { createCountSchema, createRequiredTextSchema } from "../common/fieldSchemas";
 import { useModals } from "../common/modal/useModals";
 import { useI18n } from "../common/useI18n";
-import { selectOperationTree } from "./createTimerController";
+import { selectOperationTree } from "./selectOperationTree";
 
 interface AddElementFormProps extends TimerParams {
   /** Makes the new element the running one. Absent before timing starts. */
@@ -60,12 +60,12 @@ export function AddElementForm({
     });
   }
 
-  const addAndClose = createSubmitHandler(closeModal);
-  const addAndSelect = createSubmitHandler(({ id }) => {
+  const addElementAndClose = createSubmitHandler(closeModal);
+  const addElementAndSelect = createSubmitHandler(({ id }) => {
     closeModal();
     onSelect?.(id);
   });
-  const addAndContinue = createSubmitHandler(({ name }) => {
+  const addElementAndContinue = createSubmitHandler(({ name }) => {
     setAddedName(name);
     setFocus("name");
     reset();
@@ -80,7 +80,7 @@ export function AddElementForm({
         autoFocus
         returnKeyType="done"
         submitBehavior="submit"
-        onSubmitEditing={addAndClose}
+        onSubmitEditing={addElementAndClose}
       />
       <Card>
         <FormStepper
@@ -98,7 +98,7 @@ export function AddElementForm({
             label={t("timer.addElement.addAndSelect")}
             variant="secondary"
             className="flex-auto"
-            onPress={addAndSelect}
+            onPress={addElementAndSelect}
           />
         ) : (
           <Button
@@ -106,10 +106,10 @@ export function AddElementForm({
             variant="secondary"
             className="flex-auto"
             disabled={elementCount + 1 >= MAX_ELEMENTS_PER_OPERATION}
-            onPress={addAndContinue}
+            onPress={addElementAndContinue}
           />
         )}
-        <Button label={t("timer.addElement.add")} className="grow" onPress={addAndClose} />
+        <Button label={t("timer.addElement.add")} className="grow" onPress={addElementAndClose} />
       </View>
       {addedName !== null && (
         <AppText role="status" aria-live="polite" variant="secondary" tone="success">

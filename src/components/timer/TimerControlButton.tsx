@@ -28,7 +28,7 @@ type TimerControlButtonProps = {
   disabled?: boolean;
 } & (PressHandlers | { onTouchDown: TouchDownHandler });
 
-/** An icon above a label, sharing a row equally. `onTouchDown` is for an action that takes a time. */
+/** An icon above a label, sharing a row equally. `onTouchDown` is for an action that records a time. */
 export function TimerControlButton({
   label,
   icon,

@@ -14,7 +14,7 @@ interface TouchDownPressableProps
   onTouchDown: TouchDownHandler;
 }
 
-/** A button that acts once per touch, when the finger lands. */
+/** A button that acts once per touch, at touch-down. */
 export function TouchDownPressable({
   onTouchDown,
   ...pressableProps
@@ -31,7 +31,7 @@ export function TouchDownPressable({
         lastMoveRef.current = nativeEvent;
       }}
       onPressIn={({ nativeEvent }) => {
-        // A finger that leaves and re-enters fires onPressIn again, with the event of its move.
+        // A touch that leaves and re-enters fires onPressIn again, with the event of its move.
         if (nativeEvent !== lastMoveRef.current) onTouchDown(nativeEvent.timestamp);
       }}
       {...IMMEDIATE_PRESS_PROPS}

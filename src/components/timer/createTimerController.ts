@@ -2,20 +2,16 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 
 import { MAX_READINGS_PER_STUDY } from "../../domain/study/studyLimits";
 import type { Reading, Session } from "../../domain/study/studySchemas";
-import type { OperationTree } from "../../domain/study/studyTree";
-import {
-  countStudyReadings,
-  findOperationTree,
-  listSessionReadings,
-} from "../../domain/study/studyTreeQueries";
+import { countStudyReadings, listSessionReadings } from "../../domain/study/studyTreeQueries";
 import { diffReadings, type ReadingDiff } from "../../domain/timing/diffReadings";
 import { createElementSequence, type ElementSequence } from "../../domain/timing/elementSequence";
 import { reduceTimingState } from "../../domain/timing/reduceTimingState";
 import { restoreTimingState } from "../../domain/timing/timingState";
 import type { TimingAction, TimingState, TimingTransition } from "../../domain/timing/timingTypes";
-import type { TimerParams, TimerRequest } from "../../navigation/routeParams";
+import type { TimerRequest } from "../../navigation/routeParams";
 import type { Services } from "../../platform/Services";
-import type { AppState, AppStore } from "../../store/appStoreTypes";
+import type { AppStore } from "../../store/appStoreTypes";
+import { selectOperationTree } from "./selectOperationTree";
 
 export interface TimerSource
   extends TimerRequest,
@@ -25,7 +21,9 @@ export interface TimerSource
 export interface TimerController {
   timingStore: StoreApi<TimingState>;
   getSequence(): ElementSequence;
-  /** Changes nothing after `finishSession` or `discardChanges`. */
+  /** True after `finishSession` or `discardChanges`. */
+  isClosed(): boolean;
+  /** Changes nothing once the controller is closed. */
   applyAction(action: TimingAction): TimingTransition;
   setPaused(isPaused: boolean): void;
   /** Counts the readings added, edited or deleted since the timer opened. */
@@ -33,14 +31,6 @@ export interface TimerController {
   finishSession(): void;
   /** Restores the session and its readings as they were when the timer opened. */
   discardChanges(): void;
-}
-
-export function selectOperationTree(
-  state: AppState,
-  { studyId, operationId }: TimerParams,
-): OperationTree | undefined {
-  const studyTree = state.studyTreesById.get(studyId);
-  return studyTree && findOperationTree(studyTree, operationId);
 }
 
 export function createTimerController(
@@ -134,6 +124,7 @@ export function createTimerController(
     getSequence,
     applyAction,
     countChangedReadings,
+    isClosed: () => isClosed,
     setPaused(isPaused) {
       const { readings, undoEntry } = timingStore.getState();
       activeSession = { ...activeSession, state: isPaused ? "paused" : "running" };

@@ -12,6 +12,7 @@ import {
   timeElements,
   touchButton,
 } from "../../../dev/testing/liveTimerActions";
+import { readStoredRecords } from "../../../dev/testing/readStoredRecords";
 import { renderApp } from "../../../dev/testing/renderApp";
 import { fillField, pressButton } from "../../../dev/testing/userActions";
 
@@ -25,6 +26,21 @@ const RESTORED_OPERATION = {
 function queryTimer() {
   return screen.queryByText("Live timer");
 }
+
+it("keeps its operation when a second Resume is pressed during the transition", async () => {
+  const studyTrees = ["Skive", "Stitch"].map((name) =>
+    buildStudyTree({
+      id: name,
+      operations: [{ name, sessions: [{ state: "paused" }], elements: [{ readings: [1_000] }] }],
+    }),
+  );
+  await renderApp({ studyTrees });
+  const secondButton = screen.getByRole("button", { name: "Resume, Stitch" });
+  await pressButton("Resume, Skive");
+  await fireEventAsync.press(secondButton);
+
+  expect(screen.getByRole("heading", { name: "Skive" })).toBeOnTheScreen();
+});
 
 describe("Finish", () => {
   it("keeps the finished reading and says that the unfinished element was not counted", async () => {
@@ -49,10 +65,14 @@ describe("Finish", () => {
     expect(screen.getByRole("button", { name: "Export" })).toBeOnTheScreen();
   });
 
-  it("returns to the Results that opened the timer, without stacking a second", async () => {
+  it.each([
+    ["Results", []],
+    ["Readings", [{ name: "Readings", params: { studyId: "study", elementId: "A" } }]],
+  ])("pushes no second Results for a timer opened from %s", async (_routeName, detailRoutes) => {
+    const resultsRoute = { name: "Results", params: { studyId: "study" } };
     await renderApp({
-      studyTrees: [buildStudyTree({ operations: [{ id: "operation", elements: [{}] }] })],
-      routes: [{ name: "Results", params: { studyId: "study" } }, ...buildLiveTimerRoutes()],
+      studyTrees: [buildStudyTree({ operations: [{ id: "operation", elements: [{ id: "A" }] }] })],
+      routes: [resultsRoute, ...detailRoutes, ...buildLiveTimerRoutes()],
     });
     await touchButton("Start");
     await pressButton("Finish");
@@ -179,7 +199,7 @@ describe("adding an element", () => {
       fireEvent.press(addButton);
     });
 
-    expect(JSON.parse(services.keyValueStorage.entries.get("elements"))).toHaveLength(3);
+    expect(await readStoredRecords(services, "elements")).toHaveLength(3);
   });
 
   it("names the frequency's range and keeps what was typed", async () => {
@@ -202,16 +222,26 @@ describe("adding an element", () => {
 });
 
 describe("periodic switch", () => {
-  it("passes over periodic elements, and is stored with the operation", async () => {
+  async function enablePeriodicSwitch() {
     const services = await renderLiveTimer({
       elements: [{ name: "A" }, { name: "P", frequencyN: 25 }],
     });
     await fireEventAsync.press(screen.getByRole("switch", { name: "Pass over periodic elements" }));
+    return services;
+  }
+
+  it("omits periodic elements from the sequence", async () => {
+    const services = await enablePeriodicSwitch();
     await touchButton("Start");
     await timeElements(services, 1_000);
 
     expect(screen.getByRole("button", { name: "End A, cycle 2" })).toBeOnTheScreen();
-    expect(JSON.parse(services.keyValueStorage.entries.get("operations"))).toMatchObject([
+  });
+
+  it("is stored with the operation", async () => {
+    const services = await enablePeriodicSwitch();
+
+    expect(await readStoredRecords(services, "operations")).toMatchObject([
       { skipsPeriodicElements: true },
     ]);
   });
@@ -233,7 +263,7 @@ describe("the tap area", () => {
     };
   }
 
-  it("records once when the finger leaves, re-enters and lifts", async () => {
+  it("records once when a touch leaves, re-enters and ends", async () => {
     const services = await startLiveTimer();
     const { props } = screen.getByRole("button", { name: "End A, cycle 1" });
     const touchEvents = [

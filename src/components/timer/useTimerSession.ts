@@ -14,12 +14,10 @@ import { useAppState, useAppStore } from "../../store/appStoreContext";
 import { useToast } from "../common/toast/useToast";
 import { useI18n } from "../common/useI18n";
 import { useServices } from "../common/useServices";
-import {
-  createTimerController,
-  selectOperationTree,
-  type TimerSource,
-} from "./createTimerController";
-import { useTimerExit } from "./useTimerExit";
+import { createTimerController, type TimerSource } from "./createTimerController";
+import { selectOperationTree } from "./selectOperationTree";
+import { useFinishSession } from "./useFinishSession";
+import { useLeavePrompt } from "./useLeavePrompt";
 
 interface TimerSessionOptions extends TimerSource {
   /** Returns the current position, from which Finish tells whether an element is unfinished. */
@@ -38,19 +36,21 @@ export interface TimerSession {
   /** Stores the change, plays the haptic and shows any rejection. Keeps its identity. */
   dispatch: (action: TimingAction) => TimingTransition;
   setPaused: (isPaused: boolean) => void;
-  /** Finishes the session and replaces the timer with Results. */
-  finish: () => void;
+  /** Also replaces the timer with Results. */
+  finishSession: () => void;
 }
 
 /**
  * The session of either timer, with its leave prompt. The session options are read once, on mount.
  * Call it inside a dark `ThemeScope`, from which the prompt takes its colors.
  */
-export function useTimerSession({ getPositionMs, ...source }: TimerSessionOptions): TimerSession {
+export function useTimerSession({ getPositionMs, ...options }: TimerSessionOptions): TimerSession {
   const services = useServices();
   const appStore = useAppStore();
   const { t } = useI18n();
   const { showToast, hideToast } = useToast();
+  // A second navigation to the open timer replaces its params, which must not switch the operation.
+  const [source] = useState(options);
   const [controller] = useState(() => createTimerController(source, appStore, services));
   const state = useStore(controller.timingStore);
   const operation = useAppState((appState) => selectOperationTree(appState, source)?.operation);
@@ -65,7 +65,8 @@ export function useTimerSession({ getPositionMs, ...source }: TimerSessionOption
     () => createElementSequence(elements, skipsPeriodicElements),
     [elements, skipsPeriodicElements],
   );
-  const finish = useTimerExit(controller, source, getPositionMs);
+  const finishSession = useFinishSession(controller, source, getPositionMs);
+  useLeavePrompt(controller, finishSession);
 
   const dispatch = useCallback(
     (action: TimingAction) => {
@@ -95,6 +96,6 @@ export function useTimerSession({ getPositionMs, ...source }: TimerSessionOption
     cursor: getTimingCursor(state, sequence),
     dispatch,
     setPaused: controller.setPaused,
-    finish,
+    finishSession,
   };
 }

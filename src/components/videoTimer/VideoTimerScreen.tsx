@@ -7,11 +7,11 @@ import { useVideoSource } from "./source/useVideoSource";
 import { VideoSessionGate } from "./source/VideoSessionGate";
 
 export function VideoTimerScreen({ route }: ScreenProps<"VideoTimer">): ReactElement {
-  const { video, problem, pickVideo } = useVideoSource();
+  const { video, sourceError, pickVideo } = useVideoSource();
 
   return (
     <Screen colorScheme="dark" isFullWidth toastPlacement="top">
-      {video && !problem ? (
+      {video && !sourceError ? (
         <VideoSessionGate
           key={video.pickId}
           params={route.params}
@@ -19,7 +19,7 @@ export function VideoTimerScreen({ route }: ScreenProps<"VideoTimer">): ReactEle
           onPickVideo={pickVideo}
         />
       ) : (
-        <PickVideoPrompt params={route.params} problem={problem} onPickVideo={pickVideo} />
+        <PickVideoPrompt params={route.params} sourceError={sourceError} onPickVideo={pickVideo} />
       )}
     </Screen>
   );

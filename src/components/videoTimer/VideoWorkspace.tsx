@@ -1,9 +1,11 @@
-import clsx from "clsx";
+import { clsx } from "clsx";
 import type { ReactElement } from "react";
 import { useWindowDimensions, View } from "react-native";
 
+import type { Adjustment } from "../../domain/video/adjustment";
 import type { VideoIdentity } from "../../domain/video/videoMatch";
 import type { TimerParams } from "../../navigation/routeParams";
+import { DoubleTapGuard } from "../timer/DoubleTapGuard";
 import { TimerHeader } from "../timer/TimerHeader";
 import { AdjustingPanel } from "./adjusting/AdjustingPanel";
 import { useReadingSelection } from "./adjusting/useReadingSelection";
@@ -24,6 +26,11 @@ interface VideoWorkspaceProps {
   identity: VideoIdentity;
 }
 
+function getPanelName(adjustment: Adjustment | null): "marking" | "adjusting" | "splitting" {
+  if (!adjustment) return "marking";
+  return adjustment.mark ? "adjusting" : "splitting";
+}
+
 /** Both orientations use one element tree, so that rotation does not remount the video surface. */
 export function VideoWorkspace({ params, video, identity }: VideoWorkspaceProps): ReactElement {
   const { playback } = video;
@@ -33,7 +40,7 @@ export function VideoWorkspace({ params, video, identity }: VideoWorkspaceProps)
   const { width, height } = useWindowDimensions();
   const isLandscape = width > height;
   const isCompact = height < MIN_REGULAR_HEIGHT;
-  const givesSpaceToPicture = isLandscape || video.isPortrait;
+  const isVideoExpanded = isLandscape || video.isPortrait;
 
   const { startMs } = timer.state.interval;
   const runningInterval =
@@ -44,7 +51,7 @@ export function VideoWorkspace({ params, video, identity }: VideoWorkspaceProps)
     <TimerHeader
       title={timer.operationName}
       subtitle={describeVideo(identity)}
-      onFinish={timer.finish}
+      onFinish={timer.finishSession}
     />
   );
 
@@ -54,7 +61,7 @@ export function VideoWorkspace({ params, video, identity }: VideoWorkspaceProps)
       <View
         className={clsx(
           isLandscape ? "flex-1 pl-2 pt-2" : "min-h-[180px] shrink-[100]",
-          givesSpaceToPicture && "grow",
+          isVideoExpanded && "grow",
         )}
       >
         <View
@@ -78,7 +85,7 @@ export function VideoWorkspace({ params, video, identity }: VideoWorkspaceProps)
       <View
         className={clsx(
           !isLandscape && "w-full max-w-3xl shrink self-center",
-          !givesSpaceToPicture && "grow",
+          !isVideoExpanded && "grow",
         )}
         style={isLandscape && { width: SIDE_PANEL_WIDTH }}
       >
@@ -102,6 +109,7 @@ export function VideoWorkspace({ params, video, identity }: VideoWorkspaceProps)
           />
         )}
       </View>
+      <DoubleTapGuard key={getPanelName(adjustment)} />
     </View>
   );
 }

@@ -23,7 +23,7 @@ export function useVideoSession(
 
   useEffect(() => playback.pauseAt(initialPositionMs), [playback, initialPositionMs]);
 
-  // The footage must not run on behind the leave prompt.
+  // Playback must not continue while the leave prompt is open.
   useEffect(
     () => navigation.addListener("beforeRemove", () => playback.pause()),
     [navigation, playback],

@@ -14,7 +14,7 @@ import {
 
 jest.useFakeTimers();
 
-async function playFor(services, elapsedMs) {
+async function playVideo(services, elapsedMs) {
   await pressButton("Play");
   await advanceTime(services, elapsedMs);
 }
@@ -26,7 +26,7 @@ function getClock() {
 describe("marking", () => {
   it("acceptance check 7: paused, Mark at 2 s, +5 s and Mark record one reading of 5.00 s", async () => {
     const services = await openVideoTimer();
-    await playFor(services, 2_000);
+    await playVideo(services, 2_000);
     await pressButton("Pause");
 
     await touchButton("Mark");
@@ -42,7 +42,7 @@ describe("marking", () => {
 
   it("acceptance check 7: with 2 s of playback, one reading of 7.00 s and no copy of the video", async () => {
     const services = await openVideoTimer();
-    await playFor(services, 2_000);
+    await playVideo(services, 2_000);
 
     await touchButton("Mark");
     await pressButton("Forward 5 seconds");
@@ -61,7 +61,7 @@ describe("marking", () => {
   it("marks the player's position, not the last timeUpdate", async () => {
     const services = await openVideoTimer();
     await touchButton("Mark");
-    await playFor(services, 2_000);
+    await playVideo(services, 2_000);
 
     services.clock.advanceTime(180);
     services.videoPlayback.getLatestPlayer().positionMs = 2_180;
@@ -86,7 +86,7 @@ describe("marking", () => {
     const services = await openVideoTimer();
     await markPositions(390_000);
     await completeSeek(services);
-    await playFor(services, 3_000);
+    await playVideo(services, 3_000);
 
     await touchButton("Mark");
 
@@ -94,14 +94,21 @@ describe("marking", () => {
     expect(await loadStoredSessions(services)).toEqual([["A 390000-392000"]]);
   });
 
-  it("rejects a mark before the previous one, and offers the way back", async () => {
+  it("rejects a mark before the previous one", async () => {
     const services = await openVideoTimer();
 
     await markPositions(2_000, 9_000, 4_000);
 
     expect(screen.getByRole("alert")).toHaveTextContent(/last mark/);
     expect(await loadStoredSessions(services)).toEqual([["A 2000-9000"]]);
+  });
+
+  it("seeks to the last mark from an earlier position", async () => {
+    await openVideoTimer({ marksMs: [2_000, 9_000] });
+    await pressButton("Back 5 seconds");
+
     await pressButton("Go to last mark");
+
     expect(getClock()).toHaveTextContent("00:09.00");
   });
 
@@ -130,7 +137,7 @@ describe("marking", () => {
     "pauses while %s names an element, then times it",
     async (buttonName) => {
       const services = await openVideoTimer({ elementNames: [] });
-      await playFor(services, 1_000);
+      await playVideo(services, 1_000);
 
       await pressButton(buttonName);
       await advanceTime(services, 8_000);
@@ -178,7 +185,7 @@ describe("transport", () => {
 
     await pressButton("Playback speed, 1×");
     await pressButton("4×");
-    await playFor(services, 1_000);
+    await playVideo(services, 1_000);
 
     expect(getClock()).toHaveTextContent("00:04.00");
   });
@@ -210,7 +217,7 @@ describe("rendering", () => {
 
   it("renders only the two clocks while the video plays", async () => {
     const services = await openVideoTimer({ marksMs: [0, 2_000, 4_000, 6_000] });
-    await playFor(services, 33);
+    await playVideo(services, 33);
     const previousProps = new Set(listHostElements().map(({ props }) => props));
 
     for (let updateCount = 0; updateCount < 30; updateCount++) await advanceTime(services, 33);

@@ -13,7 +13,7 @@ import {
 
 jest.useFakeTimers();
 
-async function markFiveSecondsLater() {
+async function markAfterForwardJump() {
   await pressButton("Forward 5 seconds");
   await touchButton("Mark");
 }
@@ -65,7 +65,7 @@ describe("picking", () => {
     await act(async () => failedPlayer.setStatus("error"));
     await pressButton("Pick video");
     await pressButton("Continue session");
-    await markFiveSecondsLater();
+    await markAfterForwardJump();
 
     expect(failedPlayer.isReleased).toBe(true);
     expect(await loadStoredSessions(services)).toEqual([["A 1000-3000", "B 3000-8000"]]);
@@ -99,7 +99,7 @@ describe("reopening", () => {
     await pressButton("Pick video");
     expect(await screen.findByText("You already timed this video")).toBeOnTheScreen();
     await pressButton("Continue session");
-    await markFiveSecondsLater();
+    await markAfterForwardJump();
 
     expect(await loadStoredSessions(services)).toEqual([["A 0-2000", "B 2000-7000"]]);
   });
@@ -121,7 +121,7 @@ describe("reopening", () => {
     await pressButton("Pick video");
     await pressButton("Start a new session");
     await touchButton("Mark");
-    await markFiveSecondsLater();
+    await markAfterForwardJump();
 
     expect(await loadStoredSessions(services)).toEqual([["A 0-2000"], ["A 0-5000"]]);
   });
@@ -133,7 +133,7 @@ describe("reopening", () => {
     const services = await relaunchApp(killedServices, [buildVideoTimerRoute()]);
     await pressButton("Pick video");
     await pressButton("Continue session");
-    await markFiveSecondsLater();
+    await markAfterForwardJump();
 
     expect(await loadStoredSessions(services)).toEqual([
       ["A 1000-3000", "B 3000-4000", "C 4000-9000"],

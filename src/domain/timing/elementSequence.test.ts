@@ -10,19 +10,19 @@ function restoreTimer(timer) {
 }
 
 describe("sequence", () => {
-  it("holds every element and raises the cycle when it wraps", () => {
+  it("includes every element and increments the cycle when it wraps", () => {
     const timer = new TimingHarness("APX").markPositions(0, 100, 200, 300, 400);
 
     expect(timer.readingLabels).toBe("A1 P1 X1 A2");
   });
 
-  it("passes over periodic elements when the operation says so", () => {
+  it("omits periodic elements when skipsPeriodicElements is true", () => {
     const timer = new TimingHarness("", { sequence: buildSequence("PAB", true) });
 
     expect(timer.markPositions(0, 100, 200, 300).readingLabels).toBe("A1 B1 A2");
   });
 
-  it("raises the cycle when the last element is skipped", () => {
+  it("increments the cycle when the last element is skipped", () => {
     const timer = new TimingHarness("AB").markPositions(0, 100);
     timer.dispatch({ type: "skipElement" });
 
@@ -107,6 +107,17 @@ describe("restoreTimingState", () => {
     restoreTimer(timer.markPositions(200));
 
     expect(timer.runningLabel).toBe("B1");
+  });
+
+  it.each([
+    ["the elements were reordered", "ABC", [0, 100, 200], buildSequence("BAC")],
+    ["skipsPeriodicElements was set", "ABP", [0, 100, 200, 300], buildSequence("ABP", true)],
+  ])("starts a new cycle when %s", (_description, elementIds, positionsMs, changedSequence) => {
+    const timer = new TimingHarness(elementIds).markPositions(...positionsMs);
+    timer.context.sequence = changedSequence;
+    restoreTimer(timer);
+
+    expect(timer.runningLabel).toBe("A2");
   });
 
   it("keeps a live session's order when the wall clock went back", () => {

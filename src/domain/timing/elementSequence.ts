@@ -34,6 +34,10 @@ export function getElementIndex(sequence: ElementSequence, elementId: string): n
   return index;
 }
 
+export function getElementName(sequence: ElementSequence, elementId: string): string {
+  return sequence.elements[getElementIndex(sequence, elementId)]?.name ?? "";
+}
+
 function isInSequence(sequence: ElementSequence, element: WorkElement): boolean {
   return !(sequence.skipsPeriodicElements && sequence.periodicElementIds.has(element.id));
 }

@@ -17,7 +17,7 @@ export interface Mark {
   readingIndex: number;
 }
 
-/** Describes one edge of a video reading, and whatever shares it. */
+/** Describes one edge of a video reading, and the readings or interval that share it. */
 export function getMark(
   state: TimingState,
   { readingId, edge }: MarkReference,

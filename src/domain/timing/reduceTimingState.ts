@@ -133,9 +133,9 @@ export function reduceTimingState(
       previousEntry: state.undoEntry,
     }),
   };
-  const isRepair = action.type === "splitReading" || action.type === "mergeReading";
-  const repairedReading = isRepair ? splice?.insertedReadings.at(-1) : undefined;
+  const isSplitOrMerge = action.type === "splitReading" || action.type === "mergeReading";
+  const lastInsertedReading = isSplitOrMerge ? splice?.insertedReadings.at(-1) : undefined;
   const relabelOffer =
-    repairedReading && findRelabelOffer(nextState, repairedReading.id, context.sequence);
+    lastInsertedReading && findRelabelOffer(nextState, lastInsertedReading.id, context.sequence);
   return { state: nextState, ...diff, rejection, relabelOffer };
 }

@@ -4,6 +4,7 @@ import {
   getCursorAfterReadings,
   getFirstCursor,
   type SequenceCursor,
+  selectCursorElement,
 } from "./elementSequence";
 import type { TimingState } from "./timingTypes";
 
@@ -40,11 +41,13 @@ export function restoreTimingState(
   if (sessionReadings.length === 0) return INITIAL_TIMING_STATE;
 
   const readings = [...sessionReadings].sort(compareChronologically);
+  const dueCursor = getCursorAfterReadings(sequence, readings);
   return {
     readings,
     interval: {
       startMs: readings.at(-1)?.videoEndMs ?? null,
-      cursor: getCursorAfterReadings(sequence, readings),
+      // The sequence may have changed since, so the due element can already have a reading in its cycle.
+      cursor: dueCursor && selectCursorElement(sequence, dueCursor, dueCursor.elementId, readings),
       isFlagged: false,
     },
     undoEntry: null,

@@ -5,7 +5,7 @@ import type { ElementSequence, SequenceCursor } from "./elementSequence";
 interface RunningInterval {
   /** Null until the first mark. */
   startMs: number | null;
-  /** Null stands for the start of the sequence. Read it through `getTimingCursor`. */
+  /** Null denotes the start of the sequence. Read it through `getTimingCursor`. */
   cursor: SequenceCursor | null;
   isFlagged: boolean;
 }

@@ -5,7 +5,7 @@ const BOUNDARY_EPSILON = 1e-6;
 /**
  * Returns the position `frameCount` frames from `originMs`. Counting from one origin keeps rounding
  * from accumulating, and the result always lies inside the target frame, so that no step repeats
- * or omits a picture.
+ * or omits a frame.
  */
 export function calculateFrameStepPositionMs(
   originMs: number,

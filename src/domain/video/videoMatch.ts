@@ -2,7 +2,7 @@ import type { Session } from "../study/studySchemas";
 
 const DURATION_TOLERANCE_MS = 100;
 
-/** All that the app keeps of a video. */
+/** The only video metadata that is stored. */
 export interface VideoIdentity {
   videoLabel: string | undefined;
   videoDurationMs: number;

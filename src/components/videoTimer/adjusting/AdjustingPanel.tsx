@@ -1,17 +1,16 @@
-import clsx from "clsx";
+import { clsx } from "clsx";
 import FlagIcon from "lucide-react-native/icons/flag";
 import { type ReactElement, useEffect, useEffectEvent } from "react";
 import { BackHandler, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { getElementIndex } from "../../../domain/timing/elementSequence";
+import { getElementIndex, getElementName } from "../../../domain/timing/elementSequence";
 import { canSplitReading } from "../../../domain/video/adjustment";
 import { AppText } from "../../common/AppText";
 import { Button } from "../../common/Button";
 import { ElementBadge } from "../../common/ElementBadge";
 import { SwitchRow } from "../../common/SwitchRow";
 import { useI18n } from "../../common/useI18n";
-import { getElementName } from "../getElementName";
 import { MarkControls } from "./MarkControls";
 import { SplitControls } from "./SplitControls";
 import { type AdjustmentContext, useReadingEdits } from "./useReadingEdits";
@@ -21,7 +20,7 @@ interface AdjustingPanelProps extends AdjustmentContext {
   isCompact: boolean;
 }
 
-/** Takes the place of the marking controls, so that the picture and the timeline stay usable. */
+/** Replaces the marking controls, so that the video and the timeline stay usable. */
 export function AdjustingPanel({
   isLandscape,
   isCompact,
@@ -33,6 +32,7 @@ export function AdjustingPanel({
   const { timer, selection, adjustment } = context;
   const { mark } = adjustment;
   const reading = selection.previewReadings[adjustment.readingIndex] ?? adjustment.reading;
+  const footerButtonSize = isCompact ? "compact" : "regular";
 
   const handleBackPress = useEffectEvent(() => {
     selection.clearSelection();
@@ -112,19 +112,38 @@ export function AdjustingPanel({
         )}
       </ScrollView>
       <View className="flex-row gap-2 px-4 pb-2 pt-1.5">
-        <Button
-          label={t(mark ? "common.delete" : "common.cancel")}
-          variant={mark ? "danger" : "secondary"}
-          size={isCompact ? "compact" : "regular"}
-          onPress={mark ? edits.deleteReading : () => selection.selectTarget(reading, "end")}
-        />
-        <Button
-          label={t(mark ? "common.done" : "videoTimer.split.confirm")}
-          variant={mark ? "primary" : "accent"}
-          size={isCompact ? "compact" : "regular"}
-          className="flex-1"
-          onPress={mark ? selection.clearSelection : edits.splitAtPlayhead}
-        />
+        {mark ? (
+          <>
+            <Button
+              label={t("common.delete")}
+              variant="danger"
+              size={footerButtonSize}
+              onPress={edits.deleteReading}
+            />
+            <Button
+              label={t("common.done")}
+              size={footerButtonSize}
+              className="flex-1"
+              onPress={selection.clearSelection}
+            />
+          </>
+        ) : (
+          <>
+            <Button
+              label={t("common.cancel")}
+              variant="secondary"
+              size={footerButtonSize}
+              onPress={() => selection.selectTarget(reading, "end")}
+            />
+            <Button
+              label={t("videoTimer.split.confirm")}
+              variant="accent"
+              size={footerButtonSize}
+              className="flex-1"
+              onPress={edits.splitAtPlayhead}
+            />
+          </>
+        )}
       </View>
     </View>
   );

@@ -1,13 +1,13 @@
 import type { ReactElement } from "react";
 
 import type { Reading } from "../../../domain/study/studySchemas";
+import { getElementName } from "../../../domain/timing/elementSequence";
 import type { Mark } from "../../../domain/timing/moveMark";
 import type { MarkReference } from "../../../domain/timing/timingTypes";
 import { getVideoSpan } from "../../../domain/timing/videoSpan";
 import { AppText } from "../../common/AppText";
 import { SegmentedControl } from "../../common/SegmentedControl";
 import { useI18n } from "../../common/useI18n";
-import { getElementName } from "../getElementName";
 import { FrameControls } from "./FrameControls";
 import type { AdjustmentContext } from "./useReadingEdits";
 

@@ -1,5 +1,5 @@
 import type { Reading } from "../../../domain/study/studySchemas";
-import { getElementIndex } from "../../../domain/timing/elementSequence";
+import { getElementIndex, getElementName } from "../../../domain/timing/elementSequence";
 import type { RelabelOffer, TimingAction } from "../../../domain/timing/timingTypes";
 import type { Adjustment } from "../../../domain/video/adjustment";
 import { ElementBadge } from "../../common/ElementBadge";
@@ -8,7 +8,6 @@ import { useModals } from "../../common/modal/useModals";
 import { useToast } from "../../common/toast/useToast";
 import { useI18n } from "../../common/useI18n";
 import type { TimerSession } from "../../timer/useTimerSession";
-import { getElementName } from "../getElementName";
 import type { PlaybackController } from "../playback/PlaybackController";
 import type { ReadingSelector } from "./useReadingSelection";
 
@@ -58,7 +57,7 @@ export function useReadingEdits({
   }
 
   /** After a split or merge, selects the reading at `resultIndex`. */
-  function applyRepair(action: TimingAction, resultIndex: number): void {
+  function applySplitOrMerge(action: TimingAction, resultIndex: number): void {
     const { state: nextState, rejection, relabelOffer } = dispatch(action);
     const resultReading = nextState.readings[resultIndex];
     if (rejection || !resultReading) return;
@@ -73,7 +72,7 @@ export function useReadingEdits({
       hint: `${getElementName(sequence, neighbor.elementId)} · ${formatter.formatTimeWithUnit(neighbor.durationMs / 1000)}`,
       leading: <ElementBadge elementIndex={getElementIndex(sequence, neighbor.elementId)} />,
       onPress: () =>
-        applyRepair(
+        applySplitOrMerge(
           { type: "mergeReading", readingId: isNext ? neighbor.id : readingId },
           isNext ? readingIndex : readingIndex - 1,
         ),
@@ -116,7 +115,7 @@ export function useReadingEdits({
     showMergeSheet,
     deleteReading,
     splitAtPlayhead: () =>
-      applyRepair(
+      applySplitOrMerge(
         { type: "splitReading", readingId, positionMs: playback.readPositionMs() },
         readingIndex,
       ),

@@ -96,7 +96,7 @@ export function useReadingSelection(
       );
       if (mark) setDraggedMarkMs(targetMs);
     },
-    // The mark is stored once, when the finger lifts.
+    // The mark is stored once, when the drag ends.
     endDrag(positionMs) {
       setDraggedMarkMs(null);
       moveMark(positionMs);

@@ -1,14 +1,14 @@
-import clsx from "clsx";
+import { clsx } from "clsx";
 import type { ReactElement } from "react";
 import { Pressable, View } from "react-native";
 import { useStore } from "zustand";
 
+import { getElementName } from "../../../domain/timing/elementSequence";
 import { AppText } from "../../common/AppText";
 import { useI18n } from "../../common/useI18n";
 import { TouchDownPressable } from "../../timer/TouchDownPressable";
 import { useAddElementSheet } from "../../timer/useAddElementSheet";
 import type { TimerSession } from "../../timer/useTimerSession";
-import { getElementName } from "../getElementName";
 import type { PlaybackController } from "../playback/PlaybackController";
 
 /** The button's height is fixed, so its text cannot follow the largest system sizes. */

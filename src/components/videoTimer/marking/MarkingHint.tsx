@@ -6,7 +6,7 @@ import { useI18n } from "../../common/useI18n";
 import { PeriodicSwitch } from "../../timer/PeriodicSwitch";
 import type { TimerSession } from "../../timer/useTimerSession";
 
-/** Stands in for the readings list until the first reading, and says what to do next. */
+/** Replaces the readings list until the first reading, and describes the next step. */
 export function MarkingHint({
   timer,
   isCompact,

@@ -1,4 +1,4 @@
-import clsx from "clsx";
+import { clsx } from "clsx";
 import ScissorsIcon from "lucide-react-native/icons/scissors";
 import type { ReactElement } from "react";
 import { useWindowDimensions, View } from "react-native";

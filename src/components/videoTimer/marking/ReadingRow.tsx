@@ -1,4 +1,4 @@
-import clsx from "clsx";
+import { clsx } from "clsx";
 import ChevronRightIcon from "lucide-react-native/icons/chevron-right";
 import FlagIcon from "lucide-react-native/icons/flag";
 import { memo, type ReactElement } from "react";
@@ -6,13 +6,16 @@ import { Pressable, View } from "react-native";
 
 import { hasEditedDuration } from "../../../domain/readings/hasEditedDuration";
 import type { Reading } from "../../../domain/study/studySchemas";
-import { type ElementSequence, getElementIndex } from "../../../domain/timing/elementSequence";
+import {
+  type ElementSequence,
+  getElementIndex,
+  getElementName,
+} from "../../../domain/timing/elementSequence";
 import { getVideoSpan } from "../../../domain/timing/videoSpan";
 import { AppText } from "../../common/AppText";
 import { ElementBadge } from "../../common/ElementBadge";
 import { Icon } from "../../common/Icon";
 import { useI18n } from "../../common/useI18n";
-import { getElementName } from "../getElementName";
 
 const TEXT_HEIGHT = 36;
 const VERTICAL_PADDING = 17;

@@ -38,10 +38,21 @@ describe("loading", () => {
 
     expect(getState().failure).toBe(expectedFailure);
   });
+
+  it("ignores a load that is rejected after the release", async () => {
+    const player = new FakeVideoPlayer({ rejectionMessage: "Canceled" });
+    const controller = new PlaybackController(player, { getMonotonicMs: () => 0 });
+    controller.loadVideo("ph://video");
+
+    controller.release();
+    await new Promise(setImmediate);
+
+    expect(controller.store.getState().failure).toBeNull();
+  });
 });
 
 describe("seeking", () => {
-  it("adds up rapid jumps while the player still reports the old position", async () => {
+  it("accumulates rapid jumps while the player still reports the old position", async () => {
     const { controller, advanceTime } = await loadVideo();
     controller.play();
     advanceTime(2_000);

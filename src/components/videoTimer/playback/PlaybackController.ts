@@ -26,7 +26,10 @@ export class PlaybackController {
   }
 
   loadVideo(uri: string): void {
-    this.player.loadVideo(uri).catch((error) => this.reportFailure(classifyLoadError(error)));
+    this.player.loadVideo(uri).catch((error) => {
+      // Releasing the player can reject a pending load, after another video has been picked.
+      if (!this.isReleased) this.reportFailure(classifyLoadError(error));
+    });
   }
 
   /** Returns the player's position now, or the target of a seek that is still in flight. */
@@ -79,7 +82,7 @@ export class PlaybackController {
   }
 
   pause(): void {
-    // The seek makes the picture agree with the position when the decoder has dropped frames.
+    // The seek makes the displayed frame match the position when the decoder has dropped frames.
     if (this.store.getState().isPlaying) this.pauseAt(this.readPositionMs());
   }
 

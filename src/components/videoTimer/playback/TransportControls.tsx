@@ -1,4 +1,4 @@
-import clsx from "clsx";
+import { clsx } from "clsx";
 import PauseIcon from "lucide-react-native/icons/pause";
 import PlayIcon from "lucide-react-native/icons/play";
 import StepBackIcon from "lucide-react-native/icons/step-back";

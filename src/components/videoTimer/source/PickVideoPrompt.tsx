@@ -14,27 +14,27 @@ import { EmptyState } from "../../common/EmptyState";
 import { Icon } from "../../common/Icon";
 import { useI18n } from "../../common/useI18n";
 import { useServices } from "../../common/useServices";
-import { selectOperationTree } from "../../timer/createTimerController";
+import { selectOperationTree } from "../../timer/selectOperationTree";
 import { TimerHeader } from "../../timer/TimerHeader";
 import { describeVideo } from "./describeVideo";
-import type { VideoProblem } from "./useVideoSource";
+import type { VideoSourceError } from "./useVideoSource";
 
 interface PickVideoPromptProps {
   params: TimerParams;
-  problem: VideoProblem | null;
+  sourceError: VideoSourceError | null;
   onPickVideo: () => void;
 }
 
-function ProblemNotice({
-  problem,
+function SourceErrorState({
+  sourceError,
   onPickVideo,
 }: {
-  problem: VideoProblem;
+  sourceError: VideoSourceError;
   onPickVideo: () => void;
 }): ReactElement {
   const { t } = useI18n();
   const { system } = useServices();
-  const needsAccess = problem === "permissionDenied" || problem === "outsideGrant";
+  const needsAccess = sourceError === "permissionDenied" || sourceError === "outsideGrant";
 
   return (
     <EmptyState
@@ -43,7 +43,7 @@ function ProblemNotice({
       title={t(
         needsAccess ? "videoTimer.problems.accessTitle" : "videoTimer.problems.playbackTitle",
       )}
-      message={t(`videoTimer.problems.${problem}`)}
+      message={t(`videoTimer.problems.${sourceError}`)}
     >
       {needsAccess && (
         <Button label={t("common.openSettings")} onPress={() => system.openAppSettings()} />
@@ -61,7 +61,7 @@ function ProblemNotice({
 /** The screen without a playable video. */
 export function PickVideoPrompt({
   params,
-  problem,
+  sourceError,
   onPickVideo,
 }: PickVideoPromptProps): ReactElement {
   const { t } = useI18n();
@@ -72,8 +72,8 @@ export function PickVideoPrompt({
     <>
       <TimerHeader title={operationTree?.operation.name ?? ""} subtitle={t("videoTimer.title")} />
       <ScrollView contentContainerClassName="grow px-4 pb-4" alwaysBounceVertical={false}>
-        {problem ? (
-          <ProblemNotice problem={problem} onPickVideo={onPickVideo} />
+        {sourceError ? (
+          <SourceErrorState sourceError={sourceError} onPickVideo={onPickVideo} />
         ) : (
           <EmptyState
             icon={VideoIcon}

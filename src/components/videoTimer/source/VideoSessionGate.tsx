@@ -9,11 +9,11 @@ import { useColorTokens } from "../../../theme/ThemeScope";
 import { AppText } from "../../common/AppText";
 import { Button } from "../../common/Button";
 import { useI18n } from "../../common/useI18n";
-import { selectOperationTree } from "../../timer/createTimerController";
+import { selectOperationTree } from "../../timer/selectOperationTree";
 import { TimerHeader } from "../../timer/TimerHeader";
 import { VideoWorkspace } from "../VideoWorkspace";
 import { describeVideo } from "./describeVideo";
-import { SessionQuestion } from "./SessionQuestion";
+import { SessionChoicePrompt } from "./SessionChoicePrompt";
 import type { OpenVideo } from "./useVideoSource";
 
 interface VideoSessionGateProps {
@@ -33,12 +33,12 @@ export function VideoSessionGate({
   const appStore = useAppStore();
   // Read once: the session that the user is about to mark must not count as a match.
   const [operationTree] = useState(() => selectOperationTree(appStore.getState(), params));
-  const [answer, setAnswer] = useState<SessionChoice | null>(null);
+  const [userChoice, setUserChoice] = useState<SessionChoice | null>(null);
   const videoDurationMs = useStore(video.playback.store, (state) => state.durationMs);
   const identity = { videoLabel: video.fileName ?? undefined, videoDurationMs };
   const choice =
     videoDurationMs > 0
-      ? (answer ?? chooseSession(operationTree?.sessions ?? [], params.sessionId, identity))
+      ? (userChoice ?? chooseSession(operationTree?.sessions ?? [], params.sessionId, identity))
       : null;
 
   if (choice?.kind === "open") {
@@ -66,11 +66,11 @@ export function VideoSessionGate({
         alwaysBounceVertical={false}
       >
         {choice && operationTree ? (
-          <SessionQuestion
+          <SessionChoicePrompt
             match={choice.kind}
             session={choice.session}
             operationTree={operationTree}
-            onAnswer={(session) => setAnswer({ kind: "open", session })}
+            onChooseSession={(session) => setUserChoice({ kind: "open", session })}
           />
         ) : (
           <View className="grow gap-2 pt-2">

@@ -5,7 +5,7 @@ import type { PickedVideo } from "../../../platform/VideoPickerService";
 import { useServices } from "../../common/useServices";
 import { PlaybackController } from "../playback/PlaybackController";
 
-export type VideoProblem = PlaybackFailure | "permissionDenied";
+export type VideoSourceError = PlaybackFailure | "permissionDenied";
 
 export interface OpenVideo extends PickedVideo {
   pickId: string;
@@ -14,15 +14,15 @@ export interface OpenVideo extends PickedVideo {
 
 interface VideoSource {
   video: OpenVideo | null;
-  problem: VideoProblem | null;
+  sourceError: VideoSourceError | null;
   pickVideo: () => Promise<void>;
 }
 
-/** Owns the picked video's player, and leaves no copy of the video behind. */
+/** Owns the picked video's player, and deletes any cached copy of the video on unmount. */
 export function useVideoSource(): VideoSource {
   const { videoPicker, videoPlayback, clock, idGenerator } = useServices();
   const [video, setVideo] = useState<OpenVideo | null>(null);
-  const [problem, setProblem] = useState<VideoProblem | null>(null);
+  const [sourceError, setSourceError] = useState<VideoSourceError | null>(null);
   const isPickingRef = useRef(false);
   const isMountedRef = useRef(false);
 
@@ -38,9 +38,9 @@ export function useVideoSource(): VideoSource {
 
   function openVideo(pickedVideo: PickedVideo): void {
     const playback = new PlaybackController(videoPlayback.createPlayer(), clock);
-    playback.store.subscribe(({ failure }) => failure && setProblem(failure));
+    playback.store.subscribe(({ failure }) => failure && setSourceError(failure));
     playback.loadVideo(pickedVideo.uri);
-    setProblem(null);
+    setSourceError(null);
     setVideo({ ...pickedVideo, playback, pickId: idGenerator.generateId() });
   }
 
@@ -52,10 +52,10 @@ export function useVideoSource(): VideoSource {
 
     // An unpatched picker can still be copying after the user has left the screen.
     if (!isMountedRef.current) await videoPicker.deleteCachedVideos();
-    else if (result === null) setProblem("unreadable");
-    else if (result.status === "permissionDenied") setProblem("permissionDenied");
+    else if (result === null) setSourceError("unreadable");
+    else if (result.status === "permissionDenied") setSourceError("permissionDenied");
     else if (result.status === "picked") openVideo(result.video);
   }
 
-  return { video, problem, pickVideo };
+  return { video, sourceError, pickVideo };
 }

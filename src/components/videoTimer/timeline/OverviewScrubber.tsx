@@ -60,7 +60,7 @@ export const OverviewScrubber = memo(function OverviewScrubber({
   const colors = useColorTokens();
   const durationMs = useStore(playback.store, (state) => state.durationMs);
   // Screen readers get the position at rest, so that playback does not render this component.
-  const spokenPosition = useStore(playback.store, (state) =>
+  const positionText = useStore(playback.store, (state) =>
     state.isPlaying ? undefined : formatWholeSecondClock(state.positionMs),
   );
   const playheadMs = usePlayheadPosition(playback);
@@ -93,7 +93,7 @@ export const OverviewScrubber = memo(function OverviewScrubber({
         accessible
         role="slider"
         aria-label={t("videoTimer.timeline.position")}
-        aria-valuetext={spokenPosition}
+        aria-valuetext={positionText}
         accessibilityActions={ADJUST_ACTIONS}
         onAccessibilityAction={({ nativeEvent }) =>
           playback.seekBy(nativeEvent.actionName === "increment" ? JUMP_MS : -JUMP_MS)

@@ -1,4 +1,4 @@
-import clsx from "clsx";
+import { clsx } from "clsx";
 import FlagIcon from "lucide-react-native/icons/flag";
 import { memo, type ReactElement } from "react";
 import { View } from "react-native";

@@ -13,7 +13,7 @@ export const MARKING_SCALE: StripScale = {
   labelIntervalMs: 5_000,
 };
 
-/** About one point per frame, so that a finger can place a mark. */
+/** About one point per frame, so that a drag can position a mark by frame. */
 export const ADJUSTING_SCALE: StripScale = {
   pointsPerMs: 0.04,
   tickIntervalMs: 500,

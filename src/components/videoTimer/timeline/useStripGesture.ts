@@ -29,7 +29,7 @@ export function useStripGesture({
 }: StripGestureOptions): ComposedGesture {
   const originMsRef = useRef(0);
 
-  function dragTo({ translationX }: { translationX: number }): void {
+  function handleDragUpdate({ translationX }: { translationX: number }): void {
     handlers.updateDrag(originMsRef.current - translationX / pointsPerMs);
   }
 
@@ -41,9 +41,9 @@ export function useStripGesture({
       playback.setScrubbing(true);
       originMsRef.current = handlers.startDrag();
     })
-    .onUpdate(dragTo)
+    .onUpdate(handleDragUpdate)
     .onEnd((event) => {
-      dragTo(event);
+      handleDragUpdate(event);
       playback.setScrubbing(false);
       handlers.endDrag(playback.readPositionMs());
     });

@@ -13,20 +13,20 @@ import { Icon } from "../../common/Icon";
 import { useI18n } from "../../common/useI18n";
 import { describeVideo } from "./describeVideo";
 
-interface SessionQuestionProps {
+interface SessionChoicePromptProps {
   match: VideoMatch;
   session: Session;
   operationTree: OperationTree;
   /** Without `session`, a new session starts. */
-  onAnswer: (session?: Session) => void;
+  onChooseSession: (session?: Session) => void;
 }
 
-export function SessionQuestion({
+export function SessionChoicePrompt({
   match,
   session,
   operationTree,
-  onAnswer,
-}: SessionQuestionProps): ReactElement {
+  onChooseSession,
+}: SessionChoicePromptProps): ReactElement {
   const { t, formatter } = useI18n();
   const readingCount = listSessionReadings(operationTree, session.id).length;
   const canContinue = match !== "different";
@@ -53,13 +53,13 @@ export function SessionQuestion({
         <Button
           label={t("videoTimer.match.continueSession")}
           variant="accent"
-          onPress={() => onAnswer(session)}
+          onPress={() => onChooseSession(session)}
         />
       )}
       <Button
         label={t("videoTimer.match.startSession")}
         variant={canContinue ? "secondary" : "accent"}
-        onPress={() => onAnswer()}
+        onPress={() => onChooseSession()}
       />
     </>
   );

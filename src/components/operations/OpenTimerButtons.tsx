@@ -16,13 +16,13 @@ const TIMERS = [
   { mode: "video", icon: VideoIcon },
 ] as const;
 
-interface TimerButtonsProps {
+interface OpenTimerButtonsProps {
   operation: Operation;
   /** Returns false to keep the timer from opening. */
   onBeforeOpen: () => boolean;
 }
 
-export function TimerButtons({ operation, onBeforeOpen }: TimerButtonsProps): ReactElement {
+export function OpenTimerButtons({ operation, onBeforeOpen }: OpenTimerButtonsProps): ReactElement {
   const { t } = useI18n();
   const openTimer = useOpenTimer();
   const { isLocked } = useTimingAccess();

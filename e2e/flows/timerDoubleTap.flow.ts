@@ -1,0 +1,41 @@
+import { expect, type Page, test } from "@playwright/test";
+
+import { openPreview } from "../support/openPreview";
+import { clickButtons, pickVideoFile } from "../support/videoActions";
+
+const JUMP = "Forward 5 seconds";
+const READING_ROW = /, Cycle 1, /;
+
+function doubleClickButton(page: Page, name: string): Promise<void> {
+  return page.getByRole("button", { name, exact: true }).dblclick();
+}
+
+/** Marks one reading, moves the playhead past it and selects it. */
+async function adjustFirstReading(page: Page): Promise<void> {
+  await openPreview(page, "videoNewSession");
+  await pickVideoFile(page, "line3-vamp.mp4");
+  await clickButtons(page, "Mark", JUMP, "Mark", JUMP, READING_ROW);
+}
+
+test("a double tap on Start does not end the first element", async ({ page }) => {
+  await openPreview(page, "liveTimer");
+  await doubleClickButton(page, "Start");
+
+  await expect(page.getByRole("button", { name: /^End Pick up and align/ })).toBeVisible();
+  expect(await page.getByText(/^Not recorded/).count()).toBe(0);
+});
+
+test("a double tap on Done does not press Mark", async ({ page }) => {
+  await adjustFirstReading(page);
+  await doubleClickButton(page, "Done");
+
+  await expect(page.getByRole("button", { name: READING_ROW })).toHaveCount(1);
+});
+
+test("a double tap on a split's Cancel does not press Delete", async ({ page }) => {
+  await adjustFirstReading(page);
+  await clickButtons(page, "Split");
+  await doubleClickButton(page, "Cancel");
+
+  await expect(page.getByRole("button", { name: "Delete" })).toBeVisible();
+});
