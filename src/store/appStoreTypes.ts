@@ -68,7 +68,7 @@ export interface ElementActions {
 export interface SessionActions {
   /** Inserts the session, or replaces it by id. */
   saveSession(studyId: string, session: Session): void;
-  /** Deletes the session and its readings. Does nothing when the session is not saved. */
+  /** Deletes the session and its readings. */
   deleteSession(studyId: string, sessionId: string): void;
   /** Each reading's session must be saved first. */
   changeReadings(studyId: string, changes: ReadingChanges): void;
@@ -77,6 +77,7 @@ export interface SessionActions {
 /**
  * An action updates the state synchronously and schedules the write; `waitForFlush` reports the
  * outcome. An unknown id or a value outside its limit throws a RangeError and changes nothing.
+ * Deleting an absent record does nothing, so a repeated press is harmless.
  */
 export interface AppActions
   extends LoadActions,

@@ -1,11 +1,12 @@
 import { createStore } from "zustand/vanilla";
 
 import { entitlementSchema } from "../domain/entitlement/entitlementSchema";
+import { estimateEntitlement } from "../domain/entitlement/estimateEntitlement";
 import { DEFAULT_PREFERENCES, preferencesSchema } from "../domain/preferences/preferencesSchema";
 import { assertValidRecord } from "../domain/study/studyAssertions";
 import type { AppActions, AppState, AppStore } from "./appStoreTypes";
 import { createElementActions } from "./createElementActions";
-import { createLoadActions, estimateEntitlement } from "./createLoadActions";
+import { createLoadActions } from "./createLoadActions";
 import { createOperationActions } from "./createOperationActions";
 import { createSessionActions } from "./createSessionActions";
 import { createStudyActions } from "./createStudyActions";

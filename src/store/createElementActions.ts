@@ -2,6 +2,7 @@ import { moveItem } from "../domain/study/moveItem";
 import { assertAtMost, assertNameLength, assertValidRecord } from "../domain/study/studyAssertions";
 import { MAX_ELEMENTS_PER_OPERATION } from "../domain/study/studyLimits";
 import { elementSchema, type WorkElement } from "../domain/study/studySchemas";
+import { findElementLocation } from "../domain/study/studyTreeQueries";
 import {
   replaceOperationTree,
   requireElementLocation,
@@ -38,14 +39,14 @@ export function createElementActions(context: StoreContext): ElementActions {
     },
 
     updateElement(studyId, elementId, fields) {
+      const studyTree = context.requireStudyTree(studyId);
+      const { elementTree } = requireElementLocation(studyTree, elementId);
       assertNameLength(fields.name);
+      const { operationId, order } = elementTree.element;
+      const element = { ...fields, id: elementId, operationId, order };
+      saveElement(element);
       context.commitStudyTree(
-        updateElementTree(context.requireStudyTree(studyId), elementId, (elementTree) => {
-          const { operationId, order } = elementTree.element;
-          const element = { ...fields, id: elementId, operationId, order };
-          saveElement(element);
-          return { ...elementTree, element };
-        }),
+        updateElementTree(studyTree, elementId, ({ readings }) => ({ element, readings })),
       );
     },
 
@@ -65,7 +66,9 @@ export function createElementActions(context: StoreContext): ElementActions {
 
     deleteElement(studyId, elementId) {
       const studyTree = context.requireStudyTree(studyId);
-      const { operationTree, elementTree } = requireElementLocation(studyTree, elementId);
+      const location = findElementLocation(studyTree, elementId);
+      if (!location) return;
+      const { operationTree, elementTree } = location;
       const elementTrees = operationTree.elementTrees.filter((tree) => tree !== elementTree);
 
       const emptiedSessionIds = new Set(elementTree.readings.map(({ sessionId }) => sessionId));

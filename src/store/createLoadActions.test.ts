@@ -233,6 +233,18 @@ describe("discardDamagedData", () => {
     expect(storage.writtenKeyLists).toEqual([]);
   });
 
+  it("overwrites nothing when a page that loaded at launch fails the second read", async () => {
+    const storage = createStorage();
+    truncateValue(storage, "readings:1");
+    const store = await launchStore(storage);
+    storage.unreadableKeys.add("readings");
+
+    expect(await store.actions.discardDamagedData()).toBe(false);
+
+    expect(listReadings(store)).toHaveLength(200);
+    expect(storage.writtenKeyLists).toEqual([]);
+  });
+
   it("keeps a change made while it reads", async () => {
     const storage = createStorage();
     truncateValue(storage, "readings");

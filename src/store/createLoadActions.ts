@@ -1,21 +1,12 @@
 import { createTrialEntitlement } from "../domain/entitlement/createTrialEntitlement";
-import type { Entitlement } from "../domain/entitlement/entitlementSchema";
+import { estimateEntitlement } from "../domain/entitlement/estimateEntitlement";
 import { DEFAULT_PREFERENCES } from "../domain/preferences/preferencesSchema";
 import { assembleStudyTrees } from "../domain/study/studyRecords";
-import type { Session, Study } from "../domain/study/studySchemas";
+import type { Session } from "../domain/study/studySchemas";
 import { type Database, openDatabase } from "../storage/openDatabase";
 import { COLLECTION_NAMES } from "../storage/storageFormat";
 import type { AppState, LoadActions } from "./appStoreTypes";
 import type { StoreContext } from "./StoreContext";
-
-/**
- * Stands in for an entitlement that is not loaded. The trial counts from the oldest study, the only
- * other evidence of the first launch; with no study it has ended.
- */
-export function estimateEntitlement(studies: readonly Study[]): Entitlement {
-  const creationTimesMs = studies.map(({ createdAt }) => Date.parse(createdAt));
-  return createTrialEntitlement(new Date(studies.length > 0 ? Math.min(...creationTimesMs) : 0));
-}
 
 function pauseRunningSession(session: Session): Session {
   return session.state === "running" ? { ...session, state: "paused" } : session;
@@ -39,6 +30,13 @@ function buildLoadedState(database: Database): Omit<AppState, "hasWriteFailure">
   };
 }
 
+function containsAllRecords(database: Database, previousDatabase: Database): boolean {
+  return COLLECTION_NAMES.every((name) => {
+    const recordIds = new Set(database[name].listRecords().map(({ id }) => id));
+    return previousDatabase[name].listRecords().every(({ id }) => recordIds.has(id));
+  });
+}
+
 export function createLoadActions(context: StoreContext): LoadActions {
   const { services, store, writeQueue } = context;
 
@@ -54,7 +52,7 @@ export function createLoadActions(context: StoreContext): LoadActions {
     store.setState(buildLoadedState(database));
   }
 
-  /** Resolves to false, and keeps the state, when a write or the read fails. */
+  /** Resolves to false, and keeps the state, when a write fails or the read is incomplete. */
   async function reloadDatabase(): Promise<boolean> {
     if (!(await writeQueue.flush())) return false;
     const previousState = store.getState();
@@ -62,6 +60,8 @@ export function createLoadActions(context: StoreContext): LoadActions {
     if (database === null || database === "newerFormat") return false;
     // A change made during the read may be missing from its result.
     if (store.getState() !== previousState) return reloadDatabase();
+    // A page that loaded at launch and fails now holds valid records, which a discard would erase.
+    if (!containsAllRecords(database, context.database)) return false;
 
     if (database.preferences.isDamaged) database.preferences.saveValue(previousState.preferences);
     if (database.entitlement.isDamaged) database.entitlement.saveValue(previousState.entitlement);

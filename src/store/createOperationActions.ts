@@ -2,6 +2,7 @@ import { moveItem } from "../domain/study/moveItem";
 import { assertAtMost, assertNameLength, assertValidRecord } from "../domain/study/studyAssertions";
 import { MAX_OPERATIONS_PER_STUDY } from "../domain/study/studyLimits";
 import { type Operation, operationSchema } from "../domain/study/studySchemas";
+import { findOperationTree } from "../domain/study/studyTreeQueries";
 import { replaceOperationTree, requireOperationTree } from "../domain/study/studyTreeUpdates";
 import type { OperationActions } from "./appStoreTypes";
 import { deleteChildRecords } from "./childRecords";
@@ -55,7 +56,8 @@ export function createOperationActions(context: StoreContext): OperationActions 
 
     deleteOperation(studyId, operationId) {
       const studyTree = context.requireStudyTree(studyId);
-      const deletedTree = requireOperationTree(studyTree, operationId);
+      const deletedTree = findOperationTree(studyTree, operationId);
+      if (!deletedTree) return;
       deleteChildRecords(context.database, [deletedTree]);
       context.commitStudyTree({
         ...studyTree,

@@ -35,7 +35,8 @@ export function createSessionActions(context: StoreContext): SessionActions {
       assertValidRecord(sessionSchema, session);
       const sessions = [...operationTree.sessions];
       const sessionIndex = sessions.findIndex(({ id }) => id === session.id);
-      sessions[sessionIndex >= 0 ? sessionIndex : sessions.length] = session;
+      if (sessionIndex >= 0) sessions[sessionIndex] = session;
+      else sessions.push(session);
       sessions.sort(compareSessionsByStart);
       context.database.sessions.saveRecords([session]);
       context.commitStudyTree(replaceOperationTree(studyTree, { ...operationTree, sessions }));

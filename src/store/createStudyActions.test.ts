@@ -156,7 +156,7 @@ describe("deleteStudy", () => {
 });
 
 describe("duplicateStudy", () => {
-  it("makes a copy that survives the deletion of the original", async () => {
+  it("keeps the copy when the original is deleted", async () => {
     const store = await launchWithTimedStudy();
 
     await store.actions.duplicateStudy("study", COPY_OPTIONS);

@@ -16,7 +16,7 @@ export function createStudyActions(context: StoreContext): StudyActions {
     return study;
   }
 
-  /** The file outlives the stored record that names it. A failure leaves only an unused file. */
+  /** The file is kept while a stored record refers to it. A failure leaves only an unused file. */
   function deletePhotoAfterWrite(photoUri: string | undefined): void {
     if (photoUri === undefined) return;
     writeQueue.runAfterWrite(() => services.photos.deletePhoto(photoUri).catch(() => undefined));
@@ -62,7 +62,9 @@ export function createStudyActions(context: StoreContext): StudyActions {
     },
 
     async deleteStudy(studyId) {
-      const { study, operationTrees } = context.requireStudyTree(studyId);
+      const studyTree = context.findStudyTree(studyId);
+      if (!studyTree) return;
+      const { study, operationTrees } = studyTree;
 
       // The study record is deleted first, so an interrupted deletion leaves no partial study.
       context.database.studies.deleteRecords([study]);

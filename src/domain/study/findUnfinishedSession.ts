@@ -12,11 +12,12 @@ export function isResumableSession(session: Session): boolean {
 
 /** Returns the study's most recently started resumable session. */
 export function findUnfinishedSession(studyTree: StudyTree): UnfinishedSession | null {
-  let latest: UnfinishedSession | null = null;
+  let latestUnfinished: UnfinishedSession | null = null;
   for (const { operation, sessions } of studyTree.operationTrees) {
     for (const session of sessions.filter(isResumableSession)) {
-      if (!latest || session.startedAt >= latest.session.startedAt) latest = { operation, session };
+      if (!latestUnfinished || session.startedAt >= latestUnfinished.session.startedAt)
+        latestUnfinished = { operation, session };
     }
   }
-  return latest;
+  return latestUnfinished;
 }
