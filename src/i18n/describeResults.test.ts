@@ -38,6 +38,17 @@ it.each([
 });
 
 it.each([
+  [[96_000, 96_010, 95_990, 96_000, 96_000], "±0.00915%"],
+  [Array(7).fill(12_100), "±0.0%"],
+])("shows a precision of zero only for identical readings: %j", (readings, expectedPrecision) => {
+  const [result] = calculateOperation({ readings }).elementResults;
+
+  expect(describeSampleSize(calculateReadingStatistics(result.readings), i18n).detail).toBe(
+    `The mean is within ${expectedPrecision} at 95% confidence.`,
+  );
+});
+
+it.each([
   [STABLE_READINGS, "Enough readings"],
   [SCATTERED_READINGS, "Time about 128 more readings to reach ±5%"],
   [[10_000], "Too few readings to judge"],
@@ -71,6 +82,6 @@ it.each([
   [{ frequencyN: 25 }, "Once every 25 pairs"],
   [{ occurrenceCount: 2 }, "2 times per pair"],
   [{ occurrenceCount: 3, frequencyN: 10 }, "3 times every 10 pairs"],
-])("words the frequency %j", (element, expectedText) => {
+])("describes the frequency %j", (element, expectedText) => {
   expect(describeFrequency(buildElement(element), "pairs", i18n)).toBe(expectedText);
 });

@@ -1,3 +1,4 @@
+import { getPrecisionDecimalCount } from "../domain/numbers/decimalCounts";
 import { calculateReadingStatistics } from "../domain/standardTime/calculateReadingStatistics";
 import type {
   ElementResult,
@@ -25,7 +26,8 @@ export interface SampleSizeAdvice {
 }
 
 function formatPrecision({ precisionPercent }: ReadingStatistics, { formatter }: I18n): string {
-  return `±${formatter.formatPercent(precisionPercent, 1)}`;
+  const decimalCount = getPrecisionDecimalCount(precisionPercent ?? 0);
+  return `±${formatter.formatPercent(precisionPercent, decimalCount)}`;
 }
 
 /** Returns the badges beside an element's name: excluded, untimed or weakly supported. */

@@ -68,7 +68,7 @@ it("labels every reading while the labels fit", () => {
   expect(buildLayout(Array(12).fill(5_000)).xTicks).toHaveLength(12);
 });
 
-it("thins the labels and shrinks the dots for 2,000 readings", () => {
+it("uses fewer labels and smaller dots for 2,000 readings", () => {
   const layout = buildLayout(Array(2_000).fill(5_000));
 
   expect(listLabels(layout.xTicks)).toEqual(["500", "1000", "1500", "2000"]);

@@ -6,6 +6,7 @@ import { convertSecondsToUnit } from "./timeUnits";
 
 export const TIME_DECIMAL_COUNTS: Record<TimeDisplay, number> = { s: 2, min: 3, cmin: 2 };
 const OUTPUT_DECIMAL_COUNT = 1;
+const PRECISION_DECIMAL_COUNT = 1;
 /** Enough for 3 significant digits of the smallest figure within the input limits. */
 const MAX_DECIMAL_COUNT = 12;
 
@@ -35,6 +36,10 @@ export function getMinutesPerUnitDecimalCount(minutes: number): number {
 
 export function getOutputDecimalCount(outputPerHour: number): number {
   return extendIfRoundedToZero(outputPerHour, OUTPUT_DECIMAL_COUNT);
+}
+
+export function getPrecisionDecimalCount(precisionPercent: number): number {
+  return extendIfRoundedToZero(precisionPercent, PRECISION_DECIMAL_COUNT);
 }
 
 /** Returns the decimals left after rounding to `maxDecimalCount` and removing trailing zeros. */

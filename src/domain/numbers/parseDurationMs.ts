@@ -13,16 +13,14 @@ const UNIT_PATTERNS: [pattern: RegExp, seconds: number][] = [
 ];
 
 /** m:ss with an optional "min", or h:mm:ss. Both take a fraction of a second. */
-const MINUTE_CLOCK_PATTERN = /^()(\d+):([0-5]\d(?:[.,]\d*)?)(?:\s*min)?$/;
-const HOUR_CLOCK_PATTERN = /^(\d+):([0-5]\d):([0-5]\d(?:[.,]\d*)?)$/;
+const CLOCK_PATTERN = /^\d+:(?:[0-5]\d(?:[.,]\d*)?(?:\s*min)?|[0-5]\d:[0-5]\d(?:[.,]\d*)?)$/;
 /** A number, its unit, and the remaining text. */
 const TERM_PATTERN = /^([\d.,\s]+)([^\d\s]*)\s*(.*)$/;
 
 function parseClockSeconds(text: string): number | null {
-  const match = MINUTE_CLOCK_PATTERN.exec(text) ?? HOUR_CLOCK_PATTERN.exec(text);
-  const seconds = parseDecimal(match?.[3] ?? "");
-  if (!match || seconds === null) return null;
-  return Number(match[1]) * 3600 + Number(match[2]) * 60 + seconds;
+  if (!CLOCK_PATTERN.test(text)) return null;
+  const fieldTexts = text.replace(",", ".").split(":");
+  return fieldTexts.reduce((total, fieldText) => total * 60 + Number.parseFloat(fieldText), 0);
 }
 
 /** Parses terms such as "1 min 23 s", whose units must descend from `previousUnitSeconds`. */

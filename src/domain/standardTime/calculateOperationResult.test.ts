@@ -72,7 +72,7 @@ describe("the cycle", () => {
     expect(formatTimeInUnit(result.secondsPerCycle, "s", ".")).toBe("20.00");
   });
 
-  it("carries its share of a periodic element", () => {
+  it("prorates a periodic element", () => {
     const result = calculateOperation([
       { readings: [30_000], frequencyN: 2 },
       { readings: [50_000], frequencyN: 20 },

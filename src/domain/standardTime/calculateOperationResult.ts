@@ -5,7 +5,7 @@ import { findCycleFrequencyN } from "./findPeriodicElementIds";
 import type { OperationResult, StudyDefaults } from "./resultTypes";
 import { sumKnownValues } from "./sumKnownValues";
 
-const cache = new WeakMap<OperationTree, StudyDefaults & { result: OperationResult }>();
+const resultCache = new WeakMap<OperationTree, StudyDefaults & { result: OperationResult }>();
 
 /** Returns the smallest N divided by the smallest M among the elements with that N. */
 function calculateUnitsPerCycle(countedElements: readonly WorkElement[]): number {
@@ -51,12 +51,15 @@ export function calculateOperationResult(
   defaults: StudyDefaults,
 ): OperationResult {
   const { defaultRating, defaultAllowance } = defaults;
-  const entry = cache.get(operationTree);
-  if (entry?.defaultRating === defaultRating && entry.defaultAllowance === defaultAllowance) {
-    return entry.result;
+  const cacheEntry = resultCache.get(operationTree);
+  if (
+    cacheEntry?.defaultRating === defaultRating &&
+    cacheEntry.defaultAllowance === defaultAllowance
+  ) {
+    return cacheEntry.result;
   }
 
   const result = calculateUncachedResult(operationTree, defaults);
-  cache.set(operationTree, { defaultRating, defaultAllowance, result });
+  resultCache.set(operationTree, { defaultRating, defaultAllowance, result });
   return result;
 }
