@@ -55,8 +55,10 @@ export function useElementChart({
   );
 
   function stepSelection(direction: -1 | 1): void {
-    const index = direction === 1 ? selectedIndex + 1 : Math.max(selectedIndex, 0) - 1;
-    const target = numberedReadings.at(index % numberedReadings.length);
+    const lastIndex = numberedReadings.length - 1;
+    const nextIndex = selectedIndex < lastIndex ? selectedIndex + 1 : 0;
+    const previousIndex = selectedIndex > 0 ? selectedIndex - 1 : lastIndex;
+    const target = numberedReadings[direction === 1 ? nextIndex : previousIndex];
     if (!target) return;
 
     const { reading, readingNumber } = target;

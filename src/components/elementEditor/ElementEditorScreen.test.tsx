@@ -1,6 +1,7 @@
 import { fireEventAsync, screen } from "@testing-library/react-native";
 
 import { buildStudyTree, type ElementSpec } from "../../../dev/builders";
+import { pressButtonTwice } from "../../../dev/testing/pressButtonTwice";
 import { relaunchApp, renderApp } from "../../../dev/testing/renderApp";
 import { fillField, pressButton } from "../../../dev/testing/userActions";
 
@@ -77,6 +78,15 @@ describe("the calculation", () => {
     expect(screen.getByLabelText("Per pair, check the fields above: —")).toBeOnTheScreen();
   });
 
+  it("shows the normal time while only the allowance is invalid", async () => {
+    await renderEditor();
+
+    await fillField("Allowance", "101");
+
+    expect(screen.getByLabelText("Normal, × 100% rating: 11.00 s")).toBeOnTheScreen();
+    expect(screen.getByLabelText("Standard, check the fields above: —")).toBeOnTheScreen();
+  });
+
   it("leaves an excluded element out of the totals", async () => {
     await renderEditor();
 
@@ -150,6 +160,15 @@ describe("input", () => {
 });
 
 describe("leaving", () => {
+  it("closes only the editor for a double tap on Save", async () => {
+    await renderEditor();
+    await fillField("Rating", "110");
+
+    await pressButtonTwice("Save");
+
+    expect(queryResultRow(/^A, .*Rating 110%/)).toBeOnTheScreen();
+  });
+
   it("closes without a prompt when nothing changed", async () => {
     await renderEditor();
 

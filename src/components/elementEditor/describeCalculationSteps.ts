@@ -9,7 +9,8 @@ export interface CalculationStep {
 
 /** Which of the form's fields hold valid values. A step that needs an invalid one has no value. */
 interface FieldValidity {
-  hasValidPercentages: boolean;
+  hasValidRating: boolean;
+  hasValidAllowance: boolean;
   hasValidFrequency: boolean;
 }
 
@@ -22,12 +23,11 @@ function describePerUnitFormula({ element }: ElementResult, { t }: I18n): string
 export function describeCalculationSteps(
   result: ElementResult,
   unit: string,
-  { hasValidPercentages, hasValidFrequency }: FieldValidity,
+  { hasValidRating, hasValidAllowance, hasValidFrequency }: FieldValidity,
   i18n: I18n,
 ): CalculationStep[] {
   const { t, formatter } = i18n;
-  const blockedStep = { formula: t("elementEditor.steps.invalid"), seconds: null };
-  return [
+  const steps = [
     {
       label: t("results.columns.observed"),
       formula:
@@ -35,6 +35,7 @@ export function describeCalculationSteps(
           ? t("elementEditor.steps.untimed")
           : t("elementEditor.steps.mean", { count: result.validReadingCount }),
       seconds: result.observedSeconds,
+      hasValidInput: true,
     },
     {
       label: t("results.columns.normal"),
@@ -42,7 +43,7 @@ export function describeCalculationSteps(
         percent: formatter.formatPercent(result.ratingPercent),
       }),
       seconds: result.normalSeconds,
-      ...(!hasValidPercentages && blockedStep),
+      hasValidInput: hasValidRating,
     },
     {
       label: t("results.columns.standard"),
@@ -50,13 +51,16 @@ export function describeCalculationSteps(
         percent: formatter.formatPercent(result.allowancePercent),
       }),
       seconds: result.standardSeconds,
-      ...(!hasValidPercentages && blockedStep),
+      hasValidInput: hasValidRating && hasValidAllowance,
     },
     {
       label: t("results.perUnit", { unit: formatter.formatUnit(unit, 1) }),
       formula: describePerUnitFormula(result, i18n),
       seconds: result.secondsPerUnit,
-      ...(!(hasValidPercentages && hasValidFrequency) && blockedStep),
+      hasValidInput: hasValidRating && hasValidAllowance && hasValidFrequency,
     },
   ];
+  return steps.map(({ hasValidInput, ...step }) =>
+    hasValidInput ? step : { ...step, formula: t("elementEditor.steps.invalid"), seconds: null },
+  );
 }

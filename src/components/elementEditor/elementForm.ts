@@ -31,13 +31,13 @@ export interface ElementFormValues {
 export type ElementFormControl = Control<ElementFormValues, unknown, ElementFields>;
 
 type Frequency = Required<Pick<WorkElement, "frequencyN" | "occurrenceCount">>;
-type Percentages = Pick<WorkElement, "rating" | "allowance">;
 
 interface ElementSchemas {
   form: z.ZodType<ElementFields, ElementFormValues>;
   /** Parts of `form`, so that one invalid field does not hide what the others give. */
   frequency: z.ZodType<Frequency>;
-  percentages: z.ZodType<Percentages>;
+  rating: z.ZodType<Pick<WorkElement, "rating">>;
+  allowance: z.ZodType<Pick<WorkElement, "allowance">>;
 }
 
 export function createElementSchemas(t: Translate): ElementSchemas {
@@ -52,7 +52,8 @@ export function createElementSchemas(t: Translate): ElementSchemas {
   return {
     form,
     frequency: form.pick({ frequencyN: true, occurrenceCount: true }),
-    percentages: form.pick({ rating: true, allowance: true }),
+    rating: form.pick({ rating: true }),
+    allowance: form.pick({ allowance: true }),
   };
 }
 

@@ -49,10 +49,19 @@ export function useElementEditor(study: Study, elementTree: ElementTree): Elemen
 
   const values = watch();
   const frequency = schemas.frequency.safeParse(values).data;
-  const percentages = schemas.percentages.safeParse(values).data;
-  const draftElement = { ...element, ...frequency, ...percentages, excluded: values.excluded };
+  const rating = schemas.rating.safeParse(values).data;
+  const allowance = schemas.allowance.safeParse(values).data;
+  const draftElement = {
+    ...element,
+    ...frequency,
+    ...rating,
+    ...allowance,
+    excluded: values.excluded,
+  };
 
   function closeEditor(): void {
+    // A repeated press would also close the screen below.
+    if (!navigation.isFocused()) return;
     disablePrompt();
     Keyboard.dismiss();
     navigation.goBack();
@@ -66,7 +75,8 @@ export function useElementEditor(study: Study, elementTree: ElementTree): Elemen
       study.unit,
       {
         hasValidFrequency: frequency !== undefined,
-        hasValidPercentages: percentages !== undefined,
+        hasValidRating: rating !== undefined,
+        hasValidAllowance: allowance !== undefined,
       },
       i18n,
     ),

@@ -3,9 +3,9 @@ import type { ReactElement } from "react";
 import { Pressable, View } from "react-native";
 
 import { AppText } from "../common/AppText";
-import { Button } from "../common/Button";
 import { useI18n } from "../common/useI18n";
 import { BillingNoticeBanner } from "./BillingNoticeBanner";
+import { PaywallButtons } from "./PaywallButtons";
 import type { Paywall } from "./usePaywall";
 
 const LEGAL_LINKS = [
@@ -25,13 +25,7 @@ export function PaywallActions({ paywall }: { paywall: Paywall }): ReactElement 
           <BillingNoticeBanner notice={request.notice} />
         </View>
       )}
-      <PrimaryButton paywall={paywall} />
-      <Button
-        variant="plain"
-        size="compact"
-        label={t(request.activity ? "common.cancel" : "paywall.restore")}
-        onPress={request.activity ? request.cancelRequest : request.restorePurchases}
-      />
+      <PaywallButtons paywall={paywall} />
       <AppText variant="caption" tone="muted" className="text-center">
         {selectedProduct
           ? t(`paywall.renewal.${selectedProduct.plan}`, { price: selectedProduct.displayPrice })
@@ -52,22 +46,5 @@ export function PaywallActions({ paywall }: { paywall: Paywall }): ReactElement 
         ))}
       </View>
     </View>
-  );
-}
-
-function PrimaryButton({ paywall }: { paywall: Paywall }): ReactElement {
-  const { t } = useI18n();
-  const { request, selectedProduct } = paywall;
-
-  if (request.activity)
-    return <Button isBusy label={t(`paywall.activities.${request.activity}`)} />;
-  if (!selectedProduct) return <Button label={t("common.retry")} onPress={paywall.loadProducts} />;
-  return (
-    <Button
-      label={t("paywall.subscribe")}
-      // On Google Play, buying the other plan during a pending payment would charge for both.
-      disabled={request.notice === "pending"}
-      onPress={() => paywall.purchasePlan(selectedProduct.plan)}
-    />
   );
 }

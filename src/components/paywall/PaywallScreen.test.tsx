@@ -1,6 +1,7 @@
 import { act, fireEventAsync, screen } from "@testing-library/react-native";
 
 import { buildEntitlement } from "../../../dev/buildEntitlement";
+import { pressButtonTwice } from "../../../dev/testing/pressButtonTwice";
 import { relaunchApp, renderApp } from "../../../dev/testing/renderApp";
 import { pressButton } from "../../../dev/testing/userActions";
 
@@ -105,6 +106,15 @@ describe("a purchase", () => {
 
     expect(screen.getByText("No studies yet")).toBeOnTheScreen();
     expect(screen.queryByText(LOCKED_BANNER)).toBeNull();
+  });
+
+  it("sends one request for a double tap", async () => {
+    const { billing } = await renderPaywall();
+    const purchaseSpy = jest.spyOn(billing, "purchase");
+
+    await pressButtonTwice("Subscribe");
+
+    expect(purchaseSpy).toHaveBeenCalledTimes(1);
   });
 
   it("stays active after a relaunch without a network", async () => {
@@ -215,6 +225,17 @@ describe("a slow purchase", () => {
 });
 
 describe("a restore", () => {
+  it("shows its progress in place of the pressed button, where Cancel would take a double tap", async () => {
+    const { billing } = await renderPaywall();
+    billing.delayMs = 5_000;
+
+    await pressButton("Restore purchases");
+
+    const [, firstButton, secondButton] = screen.getAllByRole("button");
+    expect(firstButton).toHaveAccessibleName("Cancel");
+    expect(secondButton).toHaveAccessibleName("Restoring…");
+  });
+
   it("unlocks when the store account has a plan", async () => {
     const { billing } = await renderPaywall();
 

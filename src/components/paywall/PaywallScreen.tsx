@@ -25,7 +25,11 @@ export function PaywallScreen(screenProps: ScreenProps<"Paywall">): ReactElement
   const paywall = usePaywall(screenProps);
   const { access } = paywall;
   const isCompact = height / fontScale < MIN_REGULAR_HEIGHT;
-  const closePaywall = (): void => screenProps.navigation.goBack();
+
+  function closePaywall(): void {
+    // A repeated press would also close the screen below.
+    if (screenProps.navigation.isFocused()) screenProps.navigation.goBack();
+  }
 
   if (access.kind === "subscribed") {
     return (

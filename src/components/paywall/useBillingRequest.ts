@@ -35,9 +35,12 @@ export function useBillingRequest(): BillingRequest {
   const { billing, clock } = useServices();
   const store = useAppStore();
   const [requestState, setRequestState] = useState<RequestState>({});
-  const currentRequestId = useRef(0);
+  const currentRequestIdRef = useRef(0);
+  /** Set synchronously, so that a repeated press before the next render sends no second request. */
+  const isWaitingRef = useRef(false);
 
   useEffect(() => {
+    isWaitingRef.current = requestState.activity !== undefined;
     if (!requestState.activity) return;
     const timeoutId = setTimeout(() => setRequestState({ notice: "timedOut" }), BILLING_TIMEOUT_MS);
     return () => clearTimeout(timeoutId);
@@ -52,10 +55,13 @@ export function useBillingRequest(): BillingRequest {
 
   const startRequest = useCallback<BillingRequest["startRequest"]>(
     (activity, sendRequest) => {
-      const requestId = ++currentRequestId.current;
+      if (isWaitingRef.current) return;
+      isWaitingRef.current = true;
+      currentRequestIdRef.current += 1;
+      const requestId = currentRequestIdRef.current;
       const entitlementAtRequest = store.getState().entitlement;
 
-      function handleResult(result: BillingResult | undefined): BillingNotice | undefined {
+      function applyResult(result: BillingResult | undefined): BillingNotice | undefined {
         if (result?.outcome === "pending") return "pending";
         if (result?.outcome !== "completed") return undefined;
         saveSubscriptionStatus(store, {
@@ -69,9 +75,9 @@ export function useBillingRequest(): BillingRequest {
 
       setRequestState({ activity });
       sendRequest()
-        .then(handleResult, (): BillingNotice => "unreachable")
+        .then(applyResult, (): BillingNotice => "unreachable")
         .then((notice) => {
-          if (requestId === currentRequestId.current) setRequestState({ notice });
+          if (requestId === currentRequestIdRef.current) setRequestState({ notice });
         });
     },
     [store, clock],
@@ -82,7 +88,7 @@ export function useBillingRequest(): BillingRequest {
     startRequest,
     restorePurchases: () => startRequest("restoring", () => billing.restore()),
     cancelRequest() {
-      currentRequestId.current += 1;
+      currentRequestIdRef.current += 1;
       setRequestState({});
     },
   };

@@ -23,7 +23,7 @@ export function AddReadingForm({ onAdd }: AddReadingFormProps): ReactElement {
   const { t, formatter } = i18n;
   const { closeModal } = useModals();
   const { showToast } = useToast();
-  const [confirmation, setConfirmation] = useState<string | null>(null);
+  const [confirmationMessage, setConfirmationMessage] = useState<string | null>(null);
   const { control, getValues, handleSubmit, reset, setError } = useForm({
     resolver: zodResolver(z.object({ durationMs: createDurationSchema(i18n) })),
     defaultValues: { durationMs: "" },
@@ -45,13 +45,15 @@ export function AddReadingForm({ onAdd }: AddReadingFormProps): ReactElement {
     showToast({ message });
   });
   const addAndContinue = createSubmitHandler((message) => {
-    setConfirmation(message);
+    setConfirmationMessage(message);
     AccessibilityInfo.announceForAccessibility(message);
   });
 
   return (
     <>
-      {confirmation && <Banner message={confirmation} tone="success" icon={CircleCheckIcon} />}
+      {confirmationMessage && (
+        <Banner message={confirmationMessage} tone="success" icon={CircleCheckIcon} />
+      )}
       <FormTextField
         control={control}
         name="durationMs"

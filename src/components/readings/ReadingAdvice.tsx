@@ -23,22 +23,22 @@ export function ReadingAdvice({ statistics, outliers, onFlag }: ReadingAdvicePro
   const i18n = useI18n();
   const { t } = i18n;
   const { title, tone } = describeSampleSize(statistics, i18n);
-  const count = outliers.length;
+  const outlierCount = outliers.length;
   const listedNumbers = outliers
     .slice(0, MAX_LISTED_OUTLIER_COUNT)
     .map(({ readingNumber }) => readingNumber)
     .join(", ");
-  const numbers = count > MAX_LISTED_OUTLIER_COUNT ? `${listedNumbers}…` : listedNumbers;
+  const numbers = outlierCount > MAX_LISTED_OUTLIER_COUNT ? `${listedNumbers}…` : listedNumbers;
 
   return (
     <View className="gap-2 pt-1">
       <Banner message={title} tone={tone} icon={tone === "success" ? CircleCheckIcon : undefined} />
-      {count > 0 && (
+      {outlierCount > 0 && (
         <Banner
-          message={t("readings.outliers.message", { count, numbers })}
+          message={t("readings.outliers.message", { count: outlierCount, numbers })}
           icon={TriangleAlertIcon}
           action={{
-            label: t("readings.outliers.flag", { count }),
+            label: t("readings.outliers.flag", { count: outlierCount }),
             onPress: () => onFlag(outliers.map(({ reading }) => reading)),
           }}
         />

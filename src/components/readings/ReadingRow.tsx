@@ -17,7 +17,7 @@ export interface ReadingHandlers {
 
 interface ReadingRowProps extends NumberedReading, ReadingHandlers {
   isOutlier: boolean;
-  /** The rows of one session form a card, which the first and the last round off. */
+  /** The rows of one session form a card: the first and the last have its rounded corners. */
   isFirst: boolean;
   isLast: boolean;
 }

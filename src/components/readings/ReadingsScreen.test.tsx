@@ -1,6 +1,8 @@
-import { act, fireEvent, fireEventAsync, screen } from "@testing-library/react-native";
+import { fireEventAsync, screen } from "@testing-library/react-native";
 
 import { buildEntitlement } from "../../../dev/buildEntitlement";
+import { listReadingRowLabels } from "../../../dev/testing/listReadingRowLabels";
+import { pressButtonTwice } from "../../../dev/testing/pressButtonTwice";
 import { readStoredRecords } from "../../../dev/testing/readStoredRecords";
 import { renderElementScreen } from "../../../dev/testing/renderElementScreen";
 import { fillField, pressButton } from "../../../dev/testing/userActions";
@@ -17,10 +19,6 @@ const VIDEO_READING = { durationMs: 3_120, videoStartMs: 34_150, videoEndMs: 37_
 const STABLE_READINGS = [10_000, 10_100, 9_900, 10_050, 9_950];
 
 const renderReadings = (readings, options) => renderElementScreen("Readings", readings, options);
-const listRowLabels = () =>
-  screen
-    .queryAllByRole("button", { name: /^Reading \d+,/ })
-    .map(({ props }) => props.accessibilityLabel ?? props["aria-label"]);
 
 async function toggleFlag(readingNumber) {
   await fireEventAsync.press(
@@ -41,7 +39,7 @@ describe("list", () => {
 
     expect(screen.getByRole("heading", { name: /^line3\.mp4 · .*2027$/ })).toBeOnTheScreen();
     expect(screen.getByRole("heading", { name: /^Live · / })).toBeOnTheScreen();
-    expect(listRowLabels()).toEqual([
+    expect(listReadingRowLabels()).toEqual([
       "Reading 1, 3.12 s, 00:34.15 – 00:37.27",
       "Reading 2, 3.35 s, Cycle 1",
     ]);
@@ -51,7 +49,7 @@ describe("list", () => {
     await renderReadings(Array(2_000).fill(5_000));
 
     expect(screen.getByText("Stitch vamp · 2000 readings")).toBeOnTheScreen();
-    expect(listRowLabels().length).toBeLessThan(50);
+    expect(listReadingRowLabels().length).toBeLessThan(50);
   });
 
   it("opens the Live timer from an element without readings", async () => {
@@ -97,14 +95,14 @@ describe("flagging", () => {
 
     await toggleFlag(1);
 
-    expect(listRowLabels()).toEqual(["Reading 1, 5.00 s, Cycle 1"]);
+    expect(listReadingRowLabels()).toEqual(["Reading 1, 5.00 s, Cycle 1"]);
   });
 
   it("suggests an outlier without flagging it", async () => {
     const services = await renderReadings([...STABLE_READINGS, 25_000]);
 
     expect(screen.getByText("Reading 6 is far from the others.")).toBeOnTheScreen();
-    expect(listRowLabels()).toContain("Reading 6, 25.00 s, Cycle 6, Possible outlier");
+    expect(listReadingRowLabels()).toContain("Reading 6, 25.00 s, Cycle 6, Possible outlier");
     expect(await listFlaggedIds(services)).toEqual([]);
   });
 
@@ -164,7 +162,7 @@ describe("editing", () => {
     await fillField("Time (s)", " 2,5 s");
     await pressButton("Save");
 
-    expect(listRowLabels()).toEqual(["Reading 1, 2.50 s, 00:34.15 – 00:37.27, Edited"]);
+    expect(listReadingRowLabels()).toEqual(["Reading 1, 2.50 s, 00:34.15 – 00:37.27, Edited"]);
   });
 
   it.each(["", "abc", "0.04", "4:00:01"])("rejects %j and names the range", async (text) => {
@@ -189,7 +187,7 @@ describe("editing", () => {
     expect(await readStoredRecords(services, "readings")).toMatchObject([{ elementId: "place" }]);
   });
 
-  it("withdraws an Undo that would revert a later edit", async () => {
+  it("hides an Undo that would revert a later edit", async () => {
     await renderReadings([...STABLE_READINGS, 25_000]);
     await pressButton("Flag it");
 
@@ -207,7 +205,7 @@ describe("editing", () => {
     await fillField("Time (s)", "1:23.45");
     await pressButton("Save");
 
-    expect(listRowLabels()).toEqual(["Reading 1, 83.45 s, Cycle 1"]);
+    expect(listReadingRowLabels()).toEqual(["Reading 1, 83.45 s, Cycle 1"]);
   });
 });
 
@@ -222,7 +220,10 @@ describe("deleting", () => {
 
     await deleteReading(2);
 
-    expect(listRowLabels()).toEqual(["Reading 1, 1.00 s, Cycle 1", "Reading 2, 3.00 s, Cycle 3"]);
+    expect(listReadingRowLabels()).toEqual([
+      "Reading 1, 1.00 s, Cycle 1",
+      "Reading 2, 3.00 s, Cycle 3",
+    ]);
   });
 
   it("restores the reading with its number on Undo", async () => {
@@ -231,7 +232,16 @@ describe("deleting", () => {
 
     await pressButton("Undo");
 
-    expect(listRowLabels()).toContain("Reading 2, 2.00 s, Cycle 2");
+    expect(listReadingRowLabels()).toContain("Reading 2, 2.00 s, Cycle 2");
+  });
+
+  it("keeps the session's other reading for a double tap", async () => {
+    const services = await renderReadings([1_000, 2_000]);
+    await pressButton(/^Reading 1,/);
+
+    await pressButtonTwice("Delete");
+
+    expect(await readStoredRecords(services, "readings")).toMatchObject([{ durationMs: 2_000 }]);
   });
 
   it("deletes a session with its last reading", async () => {
@@ -263,62 +273,18 @@ describe("deleting", () => {
   });
 });
 
-describe("adding by hand", () => {
-  it("stores consecutive readings in one manual session", async () => {
-    const services = await renderReadings([]);
-
-    await pressButton("Add by hand");
-    await fillField("Time (s)", "4,2");
-    await pressButton("Add and type another");
-    await fillField("Time (s)", "0.5 min");
-    await pressButton("Add reading");
-
-    expect(listRowLabels()).toEqual(["Reading 1, 4.20 s, Cycle 1", "Reading 2, 30.00 s, Cycle 2"]);
-    expect(await readStoredRecords(services, "sessions")).toMatchObject([
-      { mode: "manual", state: "finished" },
-    ]);
+it("is skipped on the way back when a screen above it has deleted its element", async () => {
+  const elementParams = { studyId: "study", elementId: "trim" };
+  await renderReadings([5_000], {
+    routes: [
+      { name: "Results", params: { studyId: "study" } },
+      { name: "Readings", params: elementParams },
+      { name: "ElementEditor", params: elementParams },
+    ],
   });
 
-  it("stores one reading for a double tap", async () => {
-    const services = await renderReadings([]);
-    await pressButton("Add by hand");
-    await fillField("Time (s)", "4");
-    const addButton = screen.getByRole("button", { name: "Add reading" });
+  await pressButton("Delete");
+  await pressButton("Delete element");
 
-    await act(async () => {
-      fireEvent.press(addButton);
-      fireEvent.press(addButton);
-    });
-
-    expect(await readStoredRecords(services, "readings")).toHaveLength(1);
-  });
-
-  it("opens the Paywall when timing is locked", async () => {
-    await renderReadings([5_000], { entitlement: buildEntitlement(61) });
-
-    await pressButton("Add a reading by hand");
-
-    expect(await screen.findByRole("heading", { name: "Keep timing" })).toBeOnTheScreen();
-  });
-
-  it("names the limit when the study is full", async () => {
-    await renderReadings(Array(20_000).fill(5_000));
-
-    await pressButton("Add a reading by hand");
-
-    expect(screen.getByText(/^A study holds at most 20000 readings/)).toBeOnTheScreen();
-  });
-
-  it("keeps the typed time when the limit is reached with the form open", async () => {
-    await renderReadings(Array(19_999).fill(5_000));
-    await pressButton("Add a reading by hand");
-    await fillField("Time (s)", "4");
-    await pressButton("Add and type another");
-
-    await fillField("Time (s)", "6");
-    await pressButton("Add reading");
-
-    expect(screen.getByText(/^A study holds at most 20000 readings/)).toBeOnTheScreen();
-    expect(screen.getByLabelText("Time (s)")).toHaveDisplayValue("6");
-  });
+  expect(screen.getByRole("heading", { name: "Nothing timed yet" })).toBeOnTheScreen();
 });

@@ -1,6 +1,7 @@
+import { useFocusEffect } from "@react-navigation/native";
 import PlusIcon from "lucide-react-native/icons/plus";
 import TableIcon from "lucide-react-native/icons/table-2";
-import type { ReactElement } from "react";
+import { type ReactElement, useCallback } from "react";
 
 import { type ElementLocation, findElementLocation } from "../../domain/study/studyTreeQueries";
 import type { ScreenProps } from "../../navigation/routeParams";
@@ -15,10 +16,19 @@ import { ReadingAdvice } from "./ReadingAdvice";
 import { ReadingList } from "./ReadingList";
 import { useReadingsScreen } from "./useReadingsScreen";
 
-export function ReadingsScreen({ route }: ScreenProps<"Readings">): ReactElement | null {
+export function ReadingsScreen({ route, navigation }: ScreenProps<"Readings">): ReactElement {
   const studyTree = useStudyTree(route.params.studyId);
   const location = studyTree && findElementLocation(studyTree, route.params.elementId);
-  return location ? <ElementReadings location={location} /> : null;
+  const isElementDeleted = location === undefined;
+
+  // A screen above this one can delete the element. Back then continues to the screen below.
+  useFocusEffect(
+    useCallback(() => {
+      if (isElementDeleted) navigation.goBack();
+    }, [isElementDeleted, navigation]),
+  );
+
+  return location ? <ElementReadings location={location} /> : <Screen>{null}</Screen>;
 }
 
 function ElementReadings({ location }: { location: ElementLocation }): ReactElement {

@@ -4,11 +4,8 @@ import { useCallback, useMemo } from "react";
 import { buildManualEntry } from "../../domain/readings/buildManualEntry";
 import type { NumberedReading } from "../../domain/readings/groupReadingsBySession";
 import type { Reading, WorkElement } from "../../domain/study/studySchemas";
-import {
-  type ElementLocation,
-  findElementLocation,
-  listSessionReadings,
-} from "../../domain/study/studyTreeQueries";
+import { type ElementLocation, listSessionReadings } from "../../domain/study/studyTreeQueries";
+import { requireElementLocation } from "../../domain/study/studyTreeUpdates";
 import { useAppStore } from "../../store/appStoreContext";
 import { useToast } from "../common/toast/useToast";
 import { useI18n } from "../common/useI18n";
@@ -41,9 +38,8 @@ export function useReadingActions(studyId: string): ReadingActions {
 
     function getElementLocation(elementId: string): ElementLocation {
       const studyTree = store.getState().studyTreesById.get(studyId);
-      const location = studyTree && findElementLocation(studyTree, elementId);
-      if (!location) throw new RangeError(`Study ${studyId} has no element ${elementId}`);
-      return location;
+      if (!studyTree) throw new RangeError(`studyId ${studyId} is not in the store`);
+      return requireElementLocation(studyTree, elementId);
     }
 
     function saveReadings(savedReadings: Reading[]): void {
@@ -72,12 +68,9 @@ export function useReadingActions(studyId: string): ReadingActions {
 
       updateReading(reading, fields) {
         const isMoved = fields.elementId !== reading.elementId;
-        if (
-          !isMoved &&
-          fields.durationMs === reading.durationMs &&
-          fields.flagged === reading.flagged
-        )
-          return;
+        const isEdited =
+          fields.durationMs !== reading.durationMs || fields.flagged !== reading.flagged;
+        if (!isMoved && !isEdited) return;
 
         saveReadings([{ ...reading, ...fields }]);
         if (!isMoved) return hideToast();
@@ -86,7 +79,9 @@ export function useReadingActions(studyId: string): ReadingActions {
       },
 
       deleteReading({ reading, readingNumber }) {
-        const { operationTree } = getElementLocation(reading.elementId);
+        const { operationTree, elementTree } = getElementLocation(reading.elementId);
+        // On a repeated press, the one reading left in the session would be another reading.
+        if (!elementTree.readings.some(({ id }) => id === reading.id)) return;
         const isLastOfSession = listSessionReadings(operationTree, reading.sessionId).length === 1;
         const emptiedSession = isLastOfSession
           ? operationTree.sessions.find(({ id }) => id === reading.sessionId)

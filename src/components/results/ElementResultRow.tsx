@@ -25,11 +25,14 @@ function describeTimePerUnit(
   return `${formatter.formatTimeWithUnit(secondsPerUnit)}/${formatter.formatUnit(unit, 1)}`;
 }
 
+/** Returns each cell as screen readers announce it. An untimed element's time cells are omitted. */
 function describeCells(elementResult: ElementResult, { t, formatter }: I18n): string[] {
-  return TABLE_COLUMNS.filter(({ isTime }) => !isTime || elementResult.validReadingCount > 0).map(
-    ({ spokenLabelKey, formatValue, isTime }) =>
-      `${t(spokenLabelKey)} ${formatValue(elementResult, formatter)}${isTime ? ` ${formatter.timeDisplay}` : ""}`,
-  );
+  const isTimed = elementResult.validReadingCount > 0;
+  const columns = TABLE_COLUMNS.filter(({ isTime }) => isTimed || !isTime);
+  return columns.map(({ spokenLabelKey, formatValue, isTime }) => {
+    const description = `${t(spokenLabelKey)} ${formatValue(elementResult, formatter)}`;
+    return isTime ? `${description} ${formatter.timeDisplay}` : description;
+  });
 }
 
 interface ElementResultRowProps {

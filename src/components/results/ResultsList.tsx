@@ -91,7 +91,7 @@ export function ResultsList({
 
   return (
     <FlashList
-      // The list anchors its first row, so bars inserted above it would scroll the summary away.
+      // The list anchors its first row, so bars inserted above it would move the summary out of view.
       key={rows[0]?.key}
       {...listProps}
       data={rows}

@@ -158,7 +158,7 @@ describe("restore", () => {
     expect(screen.getByText("Annual plan")).toBeOnTheScreen();
   });
 
-  it("withdraws the pending notice when the store approves the payment", async () => {
+  it("hides the pending notice when the store approves the payment", async () => {
     const { billing } = await renderSettings();
     billing.behavior = "pending";
     await pressButton("Restore purchases");
