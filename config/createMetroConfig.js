@@ -7,7 +7,7 @@ const repositoryRoot = path.resolve(__dirname, "..");
 
 /** Returns the Metro config for `projectRoot`: the repository root, or its dev directory. */
 function createMetroConfig(projectRoot) {
-  return withNativeWind(
+  const config = withNativeWind(
     { ...getDefaultConfig(projectRoot), watchFolders: [repositoryRoot] },
     {
       input: path.join(repositoryRoot, "src/theme/tailwind.css"),
@@ -16,6 +16,14 @@ function createMetroConfig(projectRoot) {
       disableTypeScriptGeneration: true,
     },
   );
+  // NativeWind computes this path from the working directory, but compares it with paths relative to
+  // projectRoot. Without the correction, the dev entry's phone bundles get no styles.
+  const { transformer } = config;
+  transformer.cssInterop_outputDirectory = path.relative(
+    projectRoot,
+    transformer.cssInterop_outputDirectory,
+  );
+  return config;
 }
 
 module.exports = { createMetroConfig };

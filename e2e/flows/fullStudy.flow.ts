@@ -10,7 +10,8 @@ async function performFullStudy(page: Page): Promise<void> {
   await clickButtons(page, "New study");
   await page.keyboard.type("Upper stitching");
   await clickButtons(page, "Save and add operations", "Add operation");
-  await page.keyboard.type("Stitch vamp\n");
+  await page.getByRole("textbox", { name: "Operation name" }).fill("Stitch vamp");
+  await page.keyboard.press("Enter");
   await page.getByRole("textbox", { name: "Add element" }).fill("Align");
   await page.keyboard.press("Enter");
 

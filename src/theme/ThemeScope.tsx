@@ -17,15 +17,16 @@ const COLOR_VARIABLES = {
 
 const ColorSchemeContext = createContext<ColorScheme>("light");
 
-interface ThemeScopeProps extends ViewProps {
+/** Takes no `style`: a new style object makes NativeWind restyle every descendant on a phone. */
+interface ThemeScopeProps extends Omit<ViewProps, "style"> {
   colorScheme: ColorScheme;
 }
 
 /** A view whose descendants take their color classes and `useColorTokens` from `colorScheme`. */
-export function ThemeScope({ colorScheme, style, ...viewProps }: ThemeScopeProps): ReactElement {
+export function ThemeScope({ colorScheme, ...viewProps }: ThemeScopeProps): ReactElement {
   return (
     <ColorSchemeContext value={colorScheme}>
-      <View style={[COLOR_VARIABLES[colorScheme], style]} {...viewProps} />
+      <View style={COLOR_VARIABLES[colorScheme]} {...viewProps} />
     </ColorSchemeContext>
   );
 }

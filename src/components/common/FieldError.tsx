@@ -1,11 +1,13 @@
 import type { ReactElement } from "react";
 
 import { AppText } from "./AppText";
+import { useAnnouncement } from "./useAnnouncement";
 
 export function FieldError({ message }: { message: string | undefined }): ReactElement | null {
+  useAnnouncement(message);
   if (!message) return null;
   return (
-    <AppText role="alert" aria-live="polite" variant="secondary" tone="danger">
+    <AppText role="alert" variant="secondary" tone="danger">
       {message}
     </AppText>
   );

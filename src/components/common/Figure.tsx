@@ -15,7 +15,7 @@ export function Figure({ label, value, caption }: FigureProps): ReactElement {
     <View
       accessible
       aria-label={`${label}: ${value} ${caption}`}
-      className="min-w-[28%] max-w-full grow"
+      className="min-w-20 max-w-full grow"
     >
       <AppText variant="caption" tone="muted">
         {label}

@@ -40,29 +40,24 @@ export function Screen({
 }: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
   const systemColorScheme = useScopedColorScheme();
+  const safeAreaStyle = {
+    paddingTop: insets.top,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+    paddingBottom: footer || hasTabBar ? 0 : insets.bottom,
+  };
+  const bottomToastClass = floatingAction ? "bottom-20" : "bottom-3";
+
   return (
-    <ThemeScope
-      colorScheme={colorScheme ?? systemColorScheme}
-      className="flex-1 bg-background"
-      style={{
-        paddingTop: insets.top,
-        paddingLeft: insets.left,
-        paddingRight: insets.right,
-        paddingBottom: footer || hasTabBar ? 0 : insets.bottom,
-      }}
-    >
+    <ThemeScope colorScheme={colorScheme ?? systemColorScheme} className="flex-1 bg-background">
       <FocusedStatusBar />
-      <View className={clsx("flex-1", !isFullWidth && CONTENT_WIDTH_CLASSES)}>
+      <View className={clsx("flex-1", !isFullWidth && CONTENT_WIDTH_CLASSES)} style={safeAreaStyle}>
         {header}
         <WriteFailureBanner />
         <View className="flex-1">
           {children}
           {floatingAction && <View className="absolute bottom-4 right-4">{floatingAction}</View>}
-          <ToastView
-            className={clsx(
-              toastPlacement === "top" ? "top-2" : floatingAction ? "bottom-20" : "bottom-3",
-            )}
-          />
+          <ToastView className={toastPlacement === "top" ? "top-2" : bottomToastClass} />
         </View>
       </View>
       {footer && (

@@ -25,12 +25,18 @@ export function ScreenHeader({
 }: ScreenHeaderProps): ReactElement {
   const { t } = useI18n();
   const navigation = useNavigation();
+
+  // The second press of a double tap would otherwise leave the screen below as well.
+  function leaveScreen(): void {
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
   return (
     <View className="min-h-14 flex-row items-center gap-1 px-2 py-1">
       <IconButton
         icon={exit === "back" ? ChevronLeftIcon : XIcon}
         label={t(`common.${exit}`)}
-        onPress={() => navigation.goBack()}
+        onPress={leaveScreen}
       />
       <View className="flex-1">
         <AppText role="heading" variant="heading" numberOfLines={1}>

@@ -4,6 +4,7 @@ import { View } from "react-native";
 
 import { AppText } from "../common/AppText";
 import { Banner } from "../common/Banner";
+import { useAnnouncement } from "../common/useAnnouncement";
 import { useI18n } from "../common/useI18n";
 import type { ExportStep } from "./useReportExport";
 
@@ -18,13 +19,11 @@ interface ExportFailureProps {
 export function ExportFailure({ step, errorMessage }: ExportFailureProps): ReactElement {
   const { t } = useI18n();
   const isDiskFull = DISK_FULL_PATTERN.test(errorMessage);
+  const message = t(`export.failures.${isDiskFull ? "diskFull" : step}`);
+  useAnnouncement(message);
   return (
-    <View role="alert" aria-live="assertive" className="gap-1.5">
-      <Banner
-        tone="danger"
-        icon={TriangleAlertIcon}
-        message={t(`export.failures.${isDiskFull ? "diskFull" : step}`)}
-      />
+    <View role="alert" className="gap-1.5">
+      <Banner tone="danger" icon={TriangleAlertIcon} message={message} />
       {!isDiskFull && (
         <AppText variant="caption" tone="muted" numberOfLines={3} className="px-1">
           {t("export.failureDetail", { detail: errorMessage })}
