@@ -21,6 +21,23 @@ test("scrolls to an operation's table when its bar is pressed", async ({ page })
   await expect(page.getByRole("heading", { name: "Set eyelets" })).toBeInViewport();
 });
 
+test("shows the timed operation when a timer returns to an open Results screen", async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 360, height: 480 });
+  await openPreview(page, "resultsIncomplete");
+  const operationHeading = page.getByRole("heading", { name: "Stitch vamp" });
+  await expect(page.getByText("Line output")).toBeInViewport();
+  await expect(operationHeading).not.toBeInViewport();
+
+  for (const name of ["Chart", "Trim thread", "Live timer", /^Start/, "Finish"]) {
+    await page.getByRole("button", { name }).click();
+  }
+
+  await expect(page.getByRole("button", { name: "Export" })).toBeVisible();
+  await expect(operationHeading).toBeInViewport();
+});
+
 test("keeps the largest values inside a 360 pt screen", async ({ page }) => {
   await page.setViewportSize({ width: 360, height: 2_000 });
   await openPreview(page, "resultsExtremes");

@@ -10,6 +10,7 @@ import { Button } from "../common/Button";
 import { FormTextField } from "../common/FormTextField";
 import { useModals } from "../common/modal/useModals";
 import { useToast } from "../common/toast/useToast";
+import { useDelayedFocus } from "../common/useDelayedFocus";
 import { useI18n } from "../common/useI18n";
 import { createDurationSchema, getDurationFieldProps } from "./durationField";
 
@@ -24,10 +25,11 @@ export function AddReadingForm({ onAdd }: AddReadingFormProps): ReactElement {
   const { closeModal } = useModals();
   const { showToast } = useToast();
   const [confirmationMessage, setConfirmationMessage] = useState<string | null>(null);
-  const { control, getValues, handleSubmit, reset, setError } = useForm({
+  const { control, getValues, handleSubmit, reset, setError, setFocus } = useForm({
     resolver: zodResolver(z.object({ durationMs: createDurationSchema(i18n) })),
     defaultValues: { durationMs: "" },
   });
+  useDelayedFocus(() => setFocus("durationMs"));
 
   function createSubmitHandler(onAdded: (message: string) => void): () => void {
     return handleSubmit(({ durationMs }) => {
@@ -58,7 +60,6 @@ export function AddReadingForm({ onAdd }: AddReadingFormProps): ReactElement {
         control={control}
         name="durationMs"
         {...getDurationFieldProps(i18n)}
-        autoFocus
         returnKeyType="next"
         submitBehavior="submit"
         onSubmitEditing={addAndContinue}

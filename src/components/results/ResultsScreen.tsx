@@ -70,7 +70,9 @@ function StudyResults({ studyTree, initialOperationId }: StudyResultsProps): Rea
 }
 
 export function ResultsScreen({ route }: ScreenProps<"Results">): ReactElement {
-  const studyTree = useStudyTree(route.params.studyId);
+  const { studyId, operationId } = route.params;
+  const studyTree = useStudyTree(studyId);
   if (!studyTree) return <Screen>{null}</Screen>;
-  return <StudyResults studyTree={studyTree} initialOperationId={route.params.operationId} />;
+  // A finished timer can return to this screen with another `operationId`, which the key applies.
+  return <StudyResults key={operationId} studyTree={studyTree} initialOperationId={operationId} />;
 }
