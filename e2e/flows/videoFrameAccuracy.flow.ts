@@ -42,7 +42,9 @@ function readStoredMarksMs(page) {
 }
 
 for (const frameRate of [24, 30, 60]) {
-  test(`a mark is within one frame of the picture at ${frameRate} fps`, async ({ page }) => {
+  test(`a mark is within one frame of the displayed frame at ${frameRate} fps`, async ({
+    page,
+  }) => {
     const studyTree = buildStudyTree({ operations: [{ elements: [{ name: "Stitch" }] }] });
     await page.addInitScript(
       (entries) => Object.assign(localStorage, entries),

@@ -3,9 +3,9 @@ import { View } from "react-native";
 
 import type { ScreenProps, TimerParams } from "../../navigation/routeParams";
 import { ThemeScope } from "../../theme/ThemeScope";
+import { DoubleTapGuard } from "../common/DoubleTapGuard";
 import { Screen } from "../common/Screen";
 import { useI18n } from "../common/useI18n";
-import { DoubleTapGuard } from "../timer/DoubleTapGuard";
 import { PeriodicSwitch } from "../timer/PeriodicSwitch";
 import { TimerElementChips } from "../timer/TimerElementChips";
 import { TimerHeader } from "../timer/TimerHeader";

@@ -1,16 +1,14 @@
 import PlusIcon from "lucide-react-native/icons/plus";
-import { type ReactElement, useEffect, useRef } from "react";
+import { type ReactElement, useRef } from "react";
 import { type TextInput, View } from "react-native";
 
 import { AppTextInput } from "../common/AppTextInput";
 import { Button } from "../common/Button";
 import { FieldError } from "../common/FieldError";
 import { Icon } from "../common/Icon";
+import { useDelayedFocus } from "../common/useDelayedFocus";
 import { useI18n } from "../common/useI18n";
 import type { ElementEntry } from "./useElementEntry";
-
-/** Lets the sheet that added the operation close: Android shows no keyboard under another window. */
-const FOCUS_DELAY_MS = 150;
 
 interface ElementEntryRowProps {
   entry: ElementEntry;
@@ -27,12 +25,7 @@ export function ElementEntryRow({
   const { t } = useI18n();
   const inputRef = useRef<TextInput>(null);
   const hasText = entry.text.trim() !== "";
-
-  useEffect(() => {
-    if (!isAutoFocused) return;
-    const timeoutId = setTimeout(() => inputRef.current?.focus(), FOCUS_DELAY_MS);
-    return () => clearTimeout(timeoutId);
-  }, [isAutoFocused]);
+  useDelayedFocus(() => inputRef.current?.focus(), isAutoFocused);
 
   return (
     <View

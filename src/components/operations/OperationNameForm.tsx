@@ -8,6 +8,7 @@ import { Button } from "../common/Button";
 import { FormTextField } from "../common/FormTextField";
 import { createRequiredTextSchema } from "../common/fieldSchemas";
 import { useModals } from "../common/modal/useModals";
+import { useDelayedFocus } from "../common/useDelayedFocus";
 import { useI18n } from "../common/useI18n";
 
 interface OperationNameFormProps {
@@ -24,11 +25,12 @@ export function OperationNameForm({
 }: OperationNameFormProps): ReactElement {
   const { t } = useI18n();
   const { closeModal } = useModals();
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, setFocus } = useForm({
     resolver: zodResolver(z.object({ name: createRequiredTextSchema(MAX_NAME_LENGTH, t) })),
     mode: "onChange",
     defaultValues: { name: initialName },
   });
+  useDelayedFocus(() => setFocus("name"));
   // Validation is asynchronous, so a second press can arrive before the sheet closes.
   const hasSubmittedRef = useRef(false);
   const submitForm = handleSubmit(({ name }) => {
@@ -45,7 +47,6 @@ export function OperationNameForm({
         name="name"
         label={t("operations.name")}
         placeholder={t("operations.namePlaceholder")}
-        autoFocus
         enterKeyHint="done"
         submitBehavior="submit"
         onSubmitEditing={() => submitForm()}

@@ -10,6 +10,7 @@ import type { StudyFields } from "../../store/appStoreTypes";
 import { Banner } from "../common/Banner";
 import { Button } from "../common/Button";
 import { Icon } from "../common/Icon";
+import { useAnnouncement } from "../common/useAnnouncement";
 import { useI18n } from "../common/useI18n";
 import { useServices } from "../common/useServices";
 import { StudyPhoto } from "../studyList/StudyPhoto";
@@ -32,6 +33,8 @@ export function PhotoField({ control, picker }: PhotoFieldProps): ReactElement {
   const { system } = useServices();
   const photoUri = useWatch({ control, name: "photoUri" });
   const { activeSource, error } = picker;
+  const errorMessage = error ? t(`studyEditor.photo.${error}`) : undefined;
+  useAnnouncement(errorMessage);
 
   return (
     <View className="gap-3">
@@ -67,9 +70,9 @@ export function PhotoField({ control, picker }: PhotoFieldProps): ReactElement {
           ))}
         </View>
       </View>
-      {error && (
-        <View aria-live="polite" className="gap-2">
-          <Banner icon={CameraOffIcon} message={t(`studyEditor.photo.${error}`)} />
+      {errorMessage && (
+        <View className="gap-2">
+          <Banner icon={CameraOffIcon} message={errorMessage} />
           {error !== "pickFailed" && (
             <Button
               variant="secondary"

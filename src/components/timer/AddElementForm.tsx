@@ -19,6 +19,8 @@ import { FormStepper } from "../common/FormStepper";
 import { FormTextField } from "../common/FormTextField";
 import { createCountSchema, createRequiredTextSchema } from "../common/fieldSchemas";
 import { useModals } from "../common/modal/useModals";
+import { useAnnouncement } from "../common/useAnnouncement";
+import { useDelayedFocus } from "../common/useDelayedFocus";
 import { useI18n } from "../common/useI18n";
 import { selectOperationTree } from "./selectOperationTree";
 
@@ -50,6 +52,11 @@ export function AddElementForm({
       }),
     ),
   });
+  const addedMessage = addedName
+    ? t("timer.addElement.added", { name: addedName, number: elementCount })
+    : undefined;
+  useDelayedFocus(() => setFocus("name"));
+  useAnnouncement(addedMessage);
 
   function createSubmitHandler(onAdded: (element: WorkElement) => void): () => void {
     return handleSubmit((fields) => {
@@ -77,7 +84,6 @@ export function AddElementForm({
         control={control}
         name="name"
         label={t("timer.addElement.name")}
-        autoFocus
         returnKeyType="done"
         submitBehavior="submit"
         onSubmitEditing={addElementAndClose}
@@ -111,9 +117,9 @@ export function AddElementForm({
         )}
         <Button label={t("timer.addElement.add")} className="grow" onPress={addElementAndClose} />
       </View>
-      {addedName !== null && (
-        <AppText role="status" aria-live="polite" variant="secondary" tone="success">
-          {t("timer.addElement.added", { name: addedName, number: elementCount })}
+      {addedMessage && (
+        <AppText role="status" variant="secondary" tone="success">
+          {addedMessage}
         </AppText>
       )}
     </>

@@ -5,7 +5,7 @@ import { useWindowDimensions, View } from "react-native";
 import type { Adjustment } from "../../domain/video/adjustment";
 import type { VideoIdentity } from "../../domain/video/videoMatch";
 import type { TimerParams } from "../../navigation/routeParams";
-import { DoubleTapGuard } from "../timer/DoubleTapGuard";
+import { DoubleTapGuard } from "../common/DoubleTapGuard";
 import { TimerHeader } from "../timer/TimerHeader";
 import { AdjustingPanel } from "./adjusting/AdjustingPanel";
 import { useReadingSelection } from "./adjusting/useReadingSelection";

@@ -57,7 +57,7 @@ export function VideoSessionGate({
         title={operationTree?.operation.name ?? ""}
         subtitle={choice ? describeVideo(identity) : identity.videoLabel}
       />
-      <View className="aspect-video max-h-[30%] w-full items-center justify-center bg-black">
+      <View className="h-[30%] w-full items-center justify-center bg-black">
         {video.playback.player.surface}
         {!choice && <ActivityIndicator size="large" color={colors.accent} />}
       </View>

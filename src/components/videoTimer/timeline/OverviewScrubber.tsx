@@ -91,7 +91,8 @@ export const OverviewScrubber = memo(function OverviewScrubber({
     <GestureDetector gesture={scrubGesture}>
       <View
         accessible
-        role="slider"
+        // iOS has no trait for role="slider".
+        accessibilityRole="adjustable"
         aria-label={t("videoTimer.timeline.position")}
         aria-valuetext={positionText}
         accessibilityActions={ADJUST_ACTIONS}
