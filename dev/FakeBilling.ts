@@ -1,7 +1,7 @@
 import type {
-  SubscriptionPlan,
+  BillingPlan,
+  BillingStatus,
   SubscriptionProduct,
-  SubscriptionStatus,
 } from "../src/domain/entitlement/subscription";
 import type { BillingResult, BillingService } from "../src/platform/BillingService";
 
@@ -9,7 +9,7 @@ const UNREACHABLE_DELAY_MS = 200;
 
 export class FakeBilling implements BillingService {
   /** The store account's plan. An `expiresAt` in the past makes it an expired plan. */
-  status: SubscriptionStatus = { plan: "none" };
+  status: BillingStatus = { plan: "none" };
   /** `refused` and `pending` apply to `purchase` and `restore`; `unreachable` to every request. */
   behavior: "available" | "unreachable" | "refused" | "pending" = "available";
   /** The response time of a request. It is read when the request starts. */
@@ -22,13 +22,13 @@ export class FakeBilling implements BillingService {
 
   private readonly statusListeners = new Set<() => void>();
 
-  async getStatus(): Promise<SubscriptionStatus> {
+  async getStatus(): Promise<BillingStatus> {
     const statusAtRequest = this.status;
     await this.waitForResponse();
     return statusAtRequest;
   }
 
-  async purchase(plan: SubscriptionPlan): Promise<BillingResult> {
+  async purchase(plan: BillingPlan): Promise<BillingResult> {
     await this.waitForResponse();
     if (this.behavior === "available") this.status = { plan };
     return this.getResult();
@@ -55,7 +55,7 @@ export class FakeBilling implements BillingService {
   }
 
   /** Simulates a change made outside the app: an approved payment, a renewal or a refund. */
-  emitStatusChange(status: SubscriptionStatus): void {
+  emitStatusChange(status: BillingStatus): void {
     this.status = status;
     for (const listener of this.statusListeners) listener();
   }

@@ -1,20 +1,20 @@
 import type {
-  SubscriptionPlan,
+  BillingPlan,
+  BillingStatus,
   SubscriptionProduct,
-  SubscriptionStatus,
 } from "../domain/entitlement/subscription";
 
 export type BillingResult =
   /** After a restore that found nothing, `status.plan` is "none". */
-  | { outcome: "completed"; status: SubscriptionStatus }
+  | { outcome: "completed"; status: BillingStatus }
   /** The store awaits a payment or an approval, and calls the status listeners when it arrives. */
   | { outcome: "pending" }
   | { outcome: "cancelled" };
 
 /** Every asynchronous method rejects when the store cannot be reached. */
 export interface BillingService {
-  getStatus(): Promise<SubscriptionStatus>;
-  purchase(plan: SubscriptionPlan): Promise<BillingResult>;
+  getStatus(): Promise<BillingStatus>;
+  purchase(plan: BillingPlan): Promise<BillingResult>;
   /** Can prompt for the store account's password: call it only from a Restore button. */
   restore(): Promise<BillingResult>;
   /** Resolves to at least one product, the annual plan first. */

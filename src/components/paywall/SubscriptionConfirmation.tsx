@@ -2,14 +2,14 @@ import CheckIcon from "lucide-react-native/icons/check";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import type { SubscriptionPlan } from "../../domain/entitlement/subscription";
+import type { BillingPlan } from "../../domain/entitlement/subscription";
 import { AppText } from "../common/AppText";
 import { Button } from "../common/Button";
 import { Icon } from "../common/Icon";
 import { useI18n } from "../common/useI18n";
 
 interface SubscriptionConfirmationProps {
-  plan: SubscriptionPlan;
+  plan: BillingPlan;
   onDone: () => void;
 }
 

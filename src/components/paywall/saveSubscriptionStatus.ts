@@ -1,10 +1,10 @@
 import { applySubscriptionStatus } from "../../domain/entitlement/applySubscriptionStatus";
 import type { Entitlement } from "../../domain/entitlement/entitlementSchema";
-import type { SubscriptionStatus } from "../../domain/entitlement/subscription";
+import type { BillingStatus } from "../../domain/entitlement/subscription";
 import type { AppStore } from "../../store/appStoreTypes";
 
 interface StatusResponse {
-  status: SubscriptionStatus;
+  status: BillingStatus;
   responseDate: Date;
   /** The cached entitlement at the time the request was sent. */
   entitlementAtRequest: Entitlement;

@@ -2,7 +2,7 @@ import { useIsFocused } from "@react-navigation/native";
 import { useCallback, useEffect, useState } from "react";
 
 import type { TimingAccess } from "../../domain/entitlement/getTimingAccess";
-import type { SubscriptionPlan, SubscriptionProduct } from "../../domain/entitlement/subscription";
+import type { BillingPlan, SubscriptionProduct } from "../../domain/entitlement/subscription";
 import type { ScreenProps } from "../../navigation/routeParams";
 import { useToast } from "../common/toast/useToast";
 import { useI18n } from "../common/useI18n";
@@ -17,9 +17,9 @@ export interface Paywall {
   /** Empty until the store has answered. */
   products: SubscriptionProduct[];
   selectedProduct?: SubscriptionProduct;
-  selectPlan(plan: SubscriptionPlan): void;
+  selectPlan(plan: BillingPlan): void;
   loadProducts(): void;
-  purchasePlan(plan: SubscriptionPlan): void;
+  purchasePlan(plan: BillingPlan): void;
 }
 
 export function usePaywall({ navigation, route }: ScreenProps<"Paywall">): Paywall {
@@ -30,7 +30,7 @@ export function usePaywall({ navigation, route }: ScreenProps<"Paywall">): Paywa
   const isFocused = useIsFocused();
   const request = useBillingRequest();
   const [products, setProducts] = useState<SubscriptionProduct[]>([]);
-  const [selectedPlan, selectPlan] = useState<SubscriptionPlan>();
+  const [selectedPlan, selectPlan] = useState<BillingPlan>();
 
   const { startRequest } = request;
   const loadProducts = useCallback(

@@ -38,6 +38,12 @@ export function useResultsScroll(
     [rows, isReducedMotion],
   );
 
+  // Unlike scrollToTop, scrollToIndex suspends the list's anchoring, which can undo part of a long jump.
+  function scrollToSummary(): void {
+    const list = listRef.current;
+    list?.scrollToIndex({ index: 0, viewOffset: -list.getFirstItemOffset() });
+  }
+
   return {
     listProps: {
       ref: listRef,
@@ -49,6 +55,6 @@ export function useResultsScroll(
     },
     isFarFromSummary,
     scrollToOperation,
-    scrollToSummary: () => listRef.current?.scrollToTop(),
+    scrollToSummary,
   };
 }

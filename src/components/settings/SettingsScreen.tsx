@@ -5,8 +5,8 @@ import { ScreenScrollView } from "../common/ScreenScrollView";
 import { TabHeader } from "../common/TabHeader";
 import { useI18n } from "../common/useI18n";
 import { AboutSection } from "./AboutSection";
+import { BillingSettings } from "./BillingSettings";
 import { DisplaySection } from "./DisplaySection";
-import { SubscriptionSection } from "./SubscriptionSection";
 
 export function SettingsScreen(): ReactElement {
   const { t } = useI18n();
@@ -14,7 +14,7 @@ export function SettingsScreen(): ReactElement {
     <Screen hasTabBar header={<TabHeader title={t("common.tabs.settings")} />}>
       <ScreenScrollView>
         <DisplaySection />
-        <SubscriptionSection />
+        <BillingSettings />
         <AboutSection />
       </ScreenScrollView>
     </Screen>

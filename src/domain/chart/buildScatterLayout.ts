@@ -1,7 +1,7 @@
 import { getTrimmedDecimalCount } from "../numbers/decimalCounts";
 import { formatDecimal } from "../numbers/formatDecimal";
 import { roundDecimalHalfUp } from "../numbers/roundDecimalHalfUp";
-import { convertSecondsToUnit } from "../numbers/timeUnits";
+import { convertToTimeUnit } from "../numbers/timeUnits";
 import type { DecimalSeparator, TimeDisplay } from "../preferences/preferencesSchema";
 import type { NumberedReading } from "../readings/groupReadingsBySession";
 import { buildValueAxis, listReadingNumberTicks } from "./chartAxes";
@@ -58,7 +58,7 @@ export function buildScatterLayout(options: ScatterOptions): ScatterLayout | nul
     minMs = Math.min(minMs, reading.durationMs);
     maxMs = Math.max(maxMs, reading.durationMs);
   }
-  const convertMs = (ms: number): number => convertSecondsToUnit(ms / 1000, timeDisplay);
+  const convertMs = (ms: number): number => convertToTimeUnit(ms / 1000, timeDisplay);
   const axis = buildValueAxis(convertMs(minMs), convertMs(maxMs));
   const tickDecimalCount = getTrimmedDecimalCount(axis.step, MAX_TICK_DECIMAL_COUNT);
   const formatTick = (value: number): string => formatDecimal(value, tickDecimalCount, separator);
@@ -103,7 +103,7 @@ export function buildScatterLayout(options: ScatterOptions): ScatterLayout | nul
       label: formatTick(value),
     })),
     gridPath: axis.tickValues.map((value) => `M${plot.left} ${getY(value)}H${plot.right}`).join(""),
-    meanY: meanSeconds === null ? null : getY(convertSecondsToUnit(meanSeconds, timeDisplay)),
+    meanY: meanSeconds === null ? null : getY(convertToTimeUnit(meanSeconds, timeDisplay)),
     points,
     dotPath: buildDotPath(points.filter(({ reading }) => !reading.flagged)),
     dotDiameter,

@@ -1,10 +1,10 @@
 import type { Entitlement } from "./entitlementSchema";
-import type { SubscriptionStatus } from "./subscription";
+import type { BillingStatus } from "./subscription";
 
 /** Returns the entitlement after a successful store check. An expired plan is stored as "none". */
 export function applySubscriptionStatus(
   { firstLaunchAt, trialEndsAt }: Entitlement,
-  { plan, expiresAt }: SubscriptionStatus,
+  { plan, expiresAt }: BillingStatus,
   currentDate: Date,
 ): Entitlement {
   const commonFields = { firstLaunchAt, trialEndsAt, lastVerifiedAt: currentDate.toISOString() };

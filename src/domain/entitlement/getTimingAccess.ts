@@ -1,11 +1,11 @@
 import { DAY_MS, TRIAL_DAY_COUNT } from "./createTrialEntitlement";
 import type { Entitlement } from "./entitlementSchema";
-import type { SubscriptionPlan } from "./subscription";
+import type { BillingPlan } from "./subscription";
 
 const MAX_UNVERIFIED_DAY_COUNT = 30;
 
 export type TimingAccess =
-  | { kind: "subscribed"; isLocked: false; plan: SubscriptionPlan; paidUntil?: string }
+  | { kind: "subscribed"; isLocked: false; plan: BillingPlan; paidUntil?: string }
   | { kind: "trial"; isLocked: false; remainingDayCount: number }
   /** `unverified`: a plan is cached, but only a successful store check can reactivate it. */
   | { kind: "trialEnded" | "unverified"; isLocked: true };

@@ -1,15 +1,15 @@
 export const SUBSCRIPTION_PLANS = ["annual", "monthly"] as const;
 
-export type SubscriptionPlan = (typeof SUBSCRIPTION_PLANS)[number];
+export type BillingPlan = (typeof SUBSCRIPTION_PLANS)[number];
 
-export interface SubscriptionStatus {
-  plan: SubscriptionPlan | "none";
+export interface BillingStatus {
+  plan: BillingPlan | "none";
   /** ISO 8601 in UTC. Absent when the store gives no date, as Google Play never does. */
   expiresAt?: string;
 }
 
 export interface SubscriptionProduct {
-  plan: SubscriptionPlan;
+  plan: BillingPlan;
   /** The price of one period, formatted by the store in its own currency and locale. */
   displayPrice: string;
   /** The same price in millionths of the currency unit. */

@@ -1,6 +1,6 @@
 import type { TimeDisplay } from "../preferences/preferencesSchema";
 import { scaleToInteger } from "./roundDecimalHalfUp";
-import { convertSecondsToUnit } from "./timeUnits";
+import { convertToTimeUnit } from "./timeUnits";
 
 /* How many decimals each kind of figure shows. The formatters and Excel's number formats share them. */
 
@@ -25,7 +25,7 @@ function extendIfRoundedToZero(value: number, decimalCount: number): number {
 
 export function getTimeDecimalCount(seconds: number, timeDisplay: TimeDisplay): number {
   return extendIfRoundedToZero(
-    convertSecondsToUnit(seconds, timeDisplay),
+    convertToTimeUnit(seconds, timeDisplay),
     TIME_DECIMAL_COUNTS[timeDisplay],
   );
 }

@@ -1,6 +1,6 @@
 import type { DecimalSeparator, TimeDisplay } from "../preferences/preferencesSchema";
 import { formatTrimmedDecimal } from "./formatTrimmedDecimal";
-import { convertSecondsToUnit } from "./timeUnits";
+import { convertToTimeUnit } from "./timeUnits";
 
 /** The decimals that resolve one millisecond in each unit. */
 const MILLISECOND_DECIMAL_COUNTS: Record<TimeDisplay, number> = { s: 3, min: 5, cmin: 3 };
@@ -12,7 +12,7 @@ export function formatEditableDuration(
   separator: DecimalSeparator,
 ): string {
   return formatTrimmedDecimal(
-    convertSecondsToUnit(durationMs / 1000, timeDisplay),
+    convertToTimeUnit(durationMs / 1000, timeDisplay),
     MILLISECOND_DECIMAL_COUNTS[timeDisplay],
     separator,
   );

@@ -1,7 +1,7 @@
 import type { DecimalSeparator, TimeDisplay } from "../preferences/preferencesSchema";
 import { getTimeDecimalCount } from "./decimalCounts";
 import { formatDecimal } from "./formatDecimal";
-import { convertSecondsToUnit } from "./timeUnits";
+import { convertToTimeUnit } from "./timeUnits";
 
 /** Formats a duration without its unit symbol. A positive duration never shows as zero. */
 export function formatTimeInUnit(
@@ -10,7 +10,7 @@ export function formatTimeInUnit(
   separator: DecimalSeparator,
 ): string {
   return formatDecimal(
-    convertSecondsToUnit(seconds, timeDisplay),
+    convertToTimeUnit(seconds, timeDisplay),
     getTimeDecimalCount(seconds, timeDisplay),
     separator,
   );

@@ -1,13 +1,13 @@
 import {
+  type BillingPlan,
+  type BillingStatus,
   SUBSCRIPTION_PLANS,
-  type SubscriptionPlan,
   type SubscriptionProduct,
-  type SubscriptionStatus,
 } from "../../domain/entitlement/subscription";
 import type { BillingResult, BillingService } from "../BillingService";
 import type { StoreBillingModule, StorePurchase } from "./StoreBillingModule";
 
-const PRODUCT_IDS_BY_PLAN: Record<SubscriptionPlan, string> = {
+const PRODUCT_IDS_BY_PLAN: Record<BillingPlan, string> = {
   annual: "app.centimin.annual",
   monthly: "app.centimin.monthly",
 };
@@ -16,7 +16,7 @@ const PRODUCT_IDS = Object.values(PRODUCT_IDS_BY_PLAN);
 function findActiveStatus(
   purchases: readonly StorePurchase[],
   currentTimeMs: number,
-): SubscriptionStatus | null {
+): BillingStatus | null {
   for (const plan of SUBSCRIPTION_PLANS) {
     const purchase = purchases.find(
       ({ productId, state }) => productId === PRODUCT_IDS_BY_PLAN[plan] && state === "purchased",

@@ -1,4 +1,4 @@
-import { convertSecondsToUnit } from "../../domain/numbers/timeUnits";
+import { convertToTimeUnit } from "../../domain/numbers/timeUnits";
 import type { TimeDisplay } from "../../domain/preferences/preferencesSchema";
 import type { NumberedReading } from "../../domain/readings/groupReadingsBySession";
 import type { ReportElement } from "../reportModel";
@@ -43,7 +43,7 @@ export function buildChartSourceCells(
   if (numberedReading.readingNumber > 1 || observedSeconds === null) return pointCells;
 
   const meanCell = buildSourceCell(
-    convertSecondsToUnit(observedSeconds, timeDisplay),
+    convertToTimeUnit(observedSeconds, timeDisplay),
     `AVERAGEIFS(${getElementRange("time", element)},${getElementRange("flag", element)},"<>1")`,
   );
   return [

@@ -1,4 +1,4 @@
-import { convertSecondsToUnit } from "../../domain/numbers/timeUnits";
+import { convertToTimeUnit } from "../../domain/numbers/timeUnits";
 import type { ReportModel, ReportOperation } from "../reportModel";
 import type { Cell } from "../xlsx/sheetTypes";
 import { type ElementColumn, getElementsColumnReference } from "./buildElementsSheet";
@@ -88,7 +88,7 @@ function buildOperationRow(
   const timedCount = `COUNTIFS(${countedCriteria},${getElements("perUnit")},">0")`;
   const cycleFrequencyN = `_xlfn.MINIFS(${getElements("frequencyN")},${countedCriteria})`;
   const cycleOccurrenceCount = `_xlfn.MINIFS(${getElements("occurrenceCount")},${countedCriteria},${getElements("frequencyN")},${cycleFrequencyN})`;
-  const timeUnitsPerMinute = convertSecondsToUnit(60, formatter.timeDisplay);
+  const timeUnitsPerMinute = convertToTimeUnit(60, formatter.timeDisplay);
   const minutes = getCell("minutes");
   const isTimed = `ISNUMBER(${minutes})`;
   const earlierNames = table.getCell("bottleneckNames", rowNumber - 1);

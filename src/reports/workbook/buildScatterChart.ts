@@ -1,5 +1,5 @@
 import { listReadingNumberTicks } from "../../domain/chart/chartAxes";
-import { convertSecondsToUnit } from "../../domain/numbers/timeUnits";
+import { convertToTimeUnit } from "../../domain/numbers/timeUnits";
 import type { ReportElement, ReportModel } from "../reportModel";
 import type { CellRange, ScatterChart, ScatterSeries } from "../xlsx/sheetTypes";
 import { quoteSheetName } from "../xlsx/writeCellArchive";
@@ -37,7 +37,7 @@ export function buildScatterChart(element: ReportElement, model: ReportModel): S
   const y = buildPointRange(
     "time",
     numberedReadings.map(({ reading }) =>
-      convertSecondsToUnit(reading.durationMs / 1000, formatter.timeDisplay),
+      convertToTimeUnit(reading.durationMs / 1000, formatter.timeDisplay),
     ),
   );
   const validX = buildPointRange(
@@ -53,7 +53,7 @@ export function buildScatterChart(element: ReportElement, model: ReportModel): S
     { kind: "flagged", name: t("chart.legend.abnormal"), x: flaggedX, y },
   ];
   if (result.observedSeconds !== null) {
-    const mean = convertSecondsToUnit(result.observedSeconds, formatter.timeDisplay);
+    const mean = convertToTimeUnit(result.observedSeconds, formatter.timeDisplay);
     series.push({
       kind: "mean",
       name: t("chart.legend.mean"),

@@ -4,7 +4,7 @@ import {
   getTimeDecimalCount,
   TIME_DECIMAL_COUNTS,
 } from "../../domain/numbers/decimalCounts";
-import { convertSecondsToUnit } from "../../domain/numbers/timeUnits";
+import { convertToTimeUnit } from "../../domain/numbers/timeUnits";
 import type { TimeDisplay } from "../../domain/preferences/preferencesSchema";
 import { MAX_NAME_LENGTH } from "../../domain/study/studyLimits";
 import { MISSING_VALUE } from "../../i18n/createFormatter";
@@ -53,7 +53,7 @@ export function buildTimeFigure(seconds: number | null, timeDisplay: TimeDisplay
   return seconds === null
     ? buildFigure(null, TIME_DECIMAL_COUNTS[timeDisplay])
     : buildFigure(
-        convertSecondsToUnit(seconds, timeDisplay),
+        convertToTimeUnit(seconds, timeDisplay),
         getTimeDecimalCount(seconds, timeDisplay),
       );
 }

@@ -19,7 +19,7 @@ import { useTimingAccess } from "../paywall/useTimingAccess";
 import { SettingsSection } from "./SettingsSection";
 import { SubscriptionStatusRow } from "./SubscriptionStatusRow";
 
-export function SubscriptionSection(): ReactElement {
+export function BillingSettings(): ReactElement {
   const { t } = useI18n();
   const { billing } = useServices();
   const { showToast } = useToast();
