@@ -22,6 +22,9 @@ function createPlatformProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ["<rootDir>/{src,dev}/**/*.test.tsx"],
+    // Real timers would let lists, tabs and toasts update outside act().
+    // Gesture Handler needs the real setImmediate to update its callbacks.
+    fakeTimers: { enableGlobally: true, doNotFake: ["setImmediate"] },
     transform: { "\\.mjs$": "babel-jest" },
     setupFilesAfterEnv: ["<rootDir>/dev/testing/setupLibraryMocks.js"],
   };

@@ -1,6 +1,5 @@
 import { act, fireEventAsync, screen } from "@testing-library/react-native";
 
-import type { Reading, Session } from "../../src/domain/study/studySchemas";
 import { buildStudyTree, type OperationSpec } from "../builders";
 import type { FakeServices } from "../createFakeServices";
 import type { InitialRoute } from "../Scenario";
@@ -59,15 +58,6 @@ export async function leaveTimer(choice: string): Promise<void> {
   await pressButton(choice);
 }
 
-/** Requires Jest's fake timers. */
 export function advanceTimers(durationMs: number): Promise<void> {
   return act(() => jest.advanceTimersByTimeAsync(durationMs));
-}
-
-export function readStoredReadings({ keyValueStorage }: FakeServices): Reading[] {
-  return JSON.parse(keyValueStorage.entries.get("readings") ?? "[]");
-}
-
-export function readStoredSessions({ keyValueStorage }: FakeServices): Session[] {
-  return JSON.parse(keyValueStorage.entries.get("sessions") ?? "[]");
 }

@@ -1,7 +1,8 @@
 import { expect, type Page, test } from "@playwright/test";
 
+import { clickButtons } from "../support/clickButtons";
 import { openPreview } from "../support/openPreview";
-import { clickButtons, pickVideoFile } from "../support/videoActions";
+import { pickVideoFile } from "../support/videoActions";
 
 const JUMP = "Forward 5 seconds";
 

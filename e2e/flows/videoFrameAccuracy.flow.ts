@@ -2,8 +2,9 @@ import { expect, test } from "@playwright/test";
 
 import { buildStudyTree } from "../../dev/builders";
 import { buildStoredEntries } from "../../dev/buildStoredEntries";
+import { clickButtons } from "../support/clickButtons";
 import { openPreview } from "../support/openPreview";
-import { clickButtons, dragStrip, pickVideoFile, waitForSeek } from "../support/videoActions";
+import { dragStrip, pickVideoFile, waitForSeek } from "../support/videoActions";
 
 /** Decodes the 12 binary columns that dev/videos/generateVideos.sh draws, once no seek is in flight. */
 async function readDisplayedFrameIndex(page) {

@@ -3,6 +3,7 @@ import { type Page, test } from "@playwright/test";
 import { DEFAULT_PREFERENCES } from "../../src/domain/preferences/preferencesSchema";
 import { createI18n } from "../../src/i18n/createI18n";
 import type { Translate } from "../../src/i18n/createTranslator";
+import { clickButtons } from "./clickButtons";
 import { emulateTextScale } from "./emulateTextScale";
 import { openPreview } from "./openPreview";
 
@@ -33,8 +34,7 @@ export function captureState(
     await performSteps?.({
       page,
       t,
-      pressButton: (buttonName) =>
-        page.getByRole("button", { name: buttonName, exact: true }).last().click(),
+      pressButton: (buttonName) => clickButtons(page, buttonName),
     });
     await page.waitForTimeout(ANIMATION_DURATION_MS);
     await page.screenshot({ path: `screenshots/${project.name}/${name}.png` });

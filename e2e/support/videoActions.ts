@@ -1,5 +1,7 @@
 import type { Page } from "@playwright/test";
 
+import { clickButtons } from "./clickButtons";
+
 /** Clicks the button named `buttonName` and answers the file chooser with a file of dev/videos. */
 export async function pickVideoFile(
   page: Page,
@@ -28,8 +30,4 @@ export async function dragStrip(page: Page, offsetX: number): Promise<void> {
   await page.mouse.move(x + width / 2 + offsetX, y + height / 2, { steps: 12 });
   await page.mouse.up();
   await waitForSeek(page);
-}
-
-export async function clickButtons(page: Page, ...names: (string | RegExp)[]): Promise<void> {
-  for (const name of names) await page.getByRole("button", { name, exact: true }).last().click();
 }

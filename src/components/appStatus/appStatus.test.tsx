@@ -4,11 +4,11 @@ import { buildEntitlement } from "../../../dev/buildEntitlement";
 import { buildStudyTree } from "../../../dev/builders";
 import {
   buildLiveTimerRoutes,
-  readStoredReadings,
   startLiveTimer,
   timeElements,
   touchButton,
 } from "../../../dev/testing/liveTimerActions";
+import { readStoredRecords } from "../../../dev/testing/readStoredRecords";
 import { relaunchApp, renderApp } from "../../../dev/testing/renderApp";
 import { pressButton } from "../../../dev/testing/userActions";
 
@@ -16,9 +16,6 @@ const DAMAGED_DATA_MESSAGE =
   "Some saved data could not be read. Studies or readings may be missing.";
 const WRITE_FAILURE_MESSAGE = "Changes not saved. Keep the app open and free up space.";
 const TRUNCATED_PAGE = '[{"id":"lost","sessionId":"study-op';
-
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
 
 function renderWithFault(injectFault, routes = []) {
   const operations = [{ id: "operation", elements: [{ name: "A", readings: [10_000] }] }];
@@ -159,9 +156,9 @@ describe("a full disk", () => {
 
     expect(await screen.findByText("All changes saved")).toBeOnTheScreen();
     expect(screen.queryByText(WRITE_FAILURE_MESSAGE)).toBeNull();
-    expect(readStoredReadings(services).map(({ durationMs }) => durationMs)).toEqual([
-      3_000, 4_000, 5_000,
-    ]);
+    expect(
+      (await readStoredRecords(services, "readings")).map(({ durationMs }) => durationMs),
+    ).toEqual([3_000, 4_000, 5_000]);
   });
 });
 
@@ -186,9 +183,9 @@ describe("a render error", () => {
     await pressButton("Restart");
 
     expect(screen.queryByText("Something went wrong")).toBeNull();
-    expect(readStoredReadings(services).map(({ durationMs }) => durationMs)).toEqual([
-      3_000, 4_000,
-    ]);
+    expect(
+      (await readStoredRecords(services, "readings")).map(({ durationMs }) => durationMs),
+    ).toEqual([3_000, 4_000]);
   });
 
   it("keeps an unwritten reading across Restart", async () => {
@@ -200,8 +197,8 @@ describe("a render error", () => {
     services.keyValueStorage.isDiskFull = false;
     await pressButton("Retry");
 
-    expect(readStoredReadings(services).map(({ durationMs }) => durationMs)).toEqual([
-      3_000, 4_000,
-    ]);
+    expect(
+      (await readStoredRecords(services, "readings")).map(({ durationMs }) => durationMs),
+    ).toEqual([3_000, 4_000]);
   });
 });

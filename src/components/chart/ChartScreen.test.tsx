@@ -6,8 +6,6 @@ import { renderElementScreen } from "../../../dev/testing/renderElementScreen";
 import { pressButton } from "../../../dev/testing/userActions";
 import { DEFAULT_PREFERENCES } from "../../domain/preferences/preferencesSchema";
 
-jest.useFakeTimers();
-
 const getChart = () => screen.getByRole("img", { name: /^Scatter chart/ });
 
 async function layOutChart() {

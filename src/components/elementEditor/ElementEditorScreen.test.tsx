@@ -5,8 +5,6 @@ import { pressButtonTwice } from "../../../dev/testing/pressButtonTwice";
 import { relaunchApp, renderApp } from "../../../dev/testing/renderApp";
 import { fillField, pressButton } from "../../../dev/testing/userActions";
 
-jest.useFakeTimers();
-
 const RESULTS_ROUTE = { name: "Results", params: { studyId: "study" } };
 const EDITOR_ROUTE = { name: "ElementEditor", params: { studyId: "study", elementId: "a" } };
 

@@ -36,8 +36,6 @@ async function startBlockedExport({ reportFiles }) {
   return releaseWrite;
 }
 
-jest.useFakeTimers();
-
 afterEach(() => jest.restoreAllMocks());
 
 describe("Export", () => {

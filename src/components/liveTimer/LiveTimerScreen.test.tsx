@@ -3,28 +3,25 @@ import { act, fireEventAsync, screen } from "@testing-library/react-native";
 import {
   advanceTimers,
   leaveTimer,
-  readStoredReadings,
-  readStoredSessions,
   renderLiveTimer,
   startLiveTimer,
   timeElements,
   touchButton,
 } from "../../../dev/testing/liveTimerActions";
+import { readStoredRecords } from "../../../dev/testing/readStoredRecords";
 import { relaunchApp } from "../../../dev/testing/renderApp";
 import { pressButton } from "../../../dev/testing/userActions";
 import { RunningClock } from "./RunningClock";
 
-beforeEach(() => jest.useFakeTimers());
-
-function readDurationsMs(services) {
-  return readStoredReadings(services).map(({ durationMs }) => durationMs);
+async function readDurationsMs(services) {
+  return (await readStoredRecords(services, "readings")).map(({ durationMs }) => durationMs);
 }
 
 describe("timing", () => {
   it("acceptance check 3: four taps record two cycles of A and B", async () => {
     const services = await startLiveTimer(1_000, 2_000, 3_000, 4_000);
 
-    expect(readStoredReadings(services)).toMatchObject([
+    expect(await readStoredRecords(services, "readings")).toMatchObject([
       { elementId: "A", cycle: 1, durationMs: 1_000 },
       { elementId: "B", cycle: 1, durationMs: 2_000 },
       { elementId: "A", cycle: 2, durationMs: 3_000 },
@@ -46,7 +43,7 @@ describe("timing", () => {
     services.clock.shiftDate(3_600_000);
     await timeElements(services, 3_000);
 
-    expect(readDurationsMs(services)).toEqual([5_000]);
+    expect(await readDurationsMs(services)).toEqual([5_000]);
   });
 
   it("ends the reading at a touch that reaches JavaScript 300 ms late", async () => {
@@ -54,7 +51,7 @@ describe("timing", () => {
     services.clock.touchDelayMs = 300;
     await timeElements(services, 5_300);
 
-    expect(readDurationsMs(services)).toEqual([5_000]);
+    expect(await readDurationsMs(services)).toEqual([5_000]);
   });
 
   it("records a reading when a screen reader activates the tap area", async () => {
@@ -66,7 +63,7 @@ describe("timing", () => {
       { nativeEvent: { actionName: "activate" } },
     );
 
-    expect(readDurationsMs(services)).toEqual([2_000]);
+    expect(await readDurationsMs(services)).toEqual([2_000]);
   });
 
   it("rejects a tap under 0.05 s with a message and a different haptic, and accepts the next", async () => {
@@ -75,7 +72,7 @@ describe("timing", () => {
 
     await timeElements(services, 970);
 
-    expect(readDurationsMs(services)).toEqual([1_000]);
+    expect(await readDurationsMs(services)).toEqual([1_000]);
     expect(services.haptics.playedFeedback).toEqual(["accepted", "rejected", "accepted"]);
   });
 
@@ -84,7 +81,9 @@ describe("timing", () => {
     await pressButton("Undo");
     await timeElements(services, 2_000);
 
-    expect(readStoredReadings(services)).toMatchObject([{ elementId: "A", durationMs: 5_000 }]);
+    expect(await readStoredRecords(services, "readings")).toMatchObject([
+      { elementId: "A", durationMs: 5_000 },
+    ]);
   });
 
   it("times the next element after Skip", async () => {
@@ -92,7 +91,9 @@ describe("timing", () => {
     await pressButton("Skip");
     await timeElements(services, 2_000);
 
-    expect(readStoredReadings(services)).toMatchObject([{ elementId: "B", durationMs: 2_000 }]);
+    expect(await readStoredRecords(services, "readings")).toMatchObject([
+      { elementId: "B", durationMs: 2_000 },
+    ]);
   });
 
   it("stores a flagged element's reading as abnormal", async () => {
@@ -102,14 +103,20 @@ describe("timing", () => {
 
     await timeElements(services, 2_000, 2_000);
 
-    expect(readStoredReadings(services)).toMatchObject([{ flagged: true }, { flagged: false }]);
+    expect(await readStoredRecords(services, "readings")).toMatchObject([
+      { flagged: true },
+      { flagged: false },
+    ]);
   });
 
   it("flags the last reading from its card", async () => {
     const services = await startLiveTimer(1_000, 2_000);
     await pressButton("Flag last reading as abnormal");
 
-    expect(readStoredReadings(services)).toMatchObject([{ flagged: false }, { flagged: true }]);
+    expect(await readStoredRecords(services, "readings")).toMatchObject([
+      { flagged: false },
+      { flagged: true },
+    ]);
   });
 });
 
@@ -136,7 +143,7 @@ describe("pause", () => {
     await simulatePause(services, 2_000, 1_000);
     await touchButton("Paused");
 
-    expect(readDurationsMs(services)).toEqual([]);
+    expect(await readDurationsMs(services)).toEqual([]);
     expect(screen.getByText("Not recorded: the timer is paused.")).toBeOnTheScreen();
   });
 
@@ -148,23 +155,27 @@ describe("pause", () => {
     await touchButton("Resume");
     await timeElements(services, 2_000);
 
-    expect(readStoredReadings(services)).toMatchObject([{ elementId: "B", durationMs: 2_000 }]);
+    expect(await readStoredRecords(services, "readings")).toMatchObject([
+      { elementId: "B", durationMs: 2_000 },
+    ]);
   });
 
   it("stores the session's state", async () => {
     const services = await startLiveTimer(1_000);
-    expect(readStoredSessions(services)).toMatchObject([{ mode: "live", state: "running" }]);
+    expect(await readStoredRecords(services, "sessions")).toMatchObject([
+      { mode: "live", state: "running" },
+    ]);
 
     await touchButton("Pause");
 
-    expect(readStoredSessions(services)).toMatchObject([{ state: "paused" }]);
+    expect(await readStoredRecords(services, "sessions")).toMatchObject([{ state: "paused" }]);
   });
 });
 
 describe("after a kill", () => {
   it("keeps three readings, waits on B of cycle 2, and resumes", async () => {
     const killedServices = await startLiveTimer(1_000, 2_000, 3_000);
-    const [{ id: sessionId }] = readStoredSessions(killedServices);
+    const [{ id: sessionId }] = await readStoredRecords(killedServices, "sessions");
     const services = await relaunchApp(killedServices);
     await pressButton(/^Resume/);
     expect(screen.getByText("Cycle 2")).toBeOnTheScreen();
@@ -174,8 +185,12 @@ describe("after a kill", () => {
     await touchButton("Resume");
     await timeElements(services, 4_000);
 
-    expect(readDurationsMs(services)).toEqual([1_000, 2_000, 3_000, 4_000]);
-    expect(readStoredReadings(services)[3]).toMatchObject({ sessionId, elementId: "B", cycle: 2 });
+    expect(await readDurationsMs(services)).toEqual([1_000, 2_000, 3_000, 4_000]);
+    expect((await readStoredRecords(services, "readings"))[3]).toMatchObject({
+      sessionId,
+      elementId: "B",
+      cycle: 2,
+    });
   });
 });
 
@@ -196,7 +211,9 @@ describe("after a return from the background", () => {
     await pressButton("Flag element");
     await timeElements(services, 1_000);
 
-    expect(readStoredReadings(services)).toMatchObject([{ durationMs: 126_000, flagged: true }]);
+    expect(await readStoredRecords(services, "readings")).toMatchObject([
+      { durationMs: 126_000, flagged: true },
+    ]);
   });
 
   it("removes the banner at the next tap", async () => {

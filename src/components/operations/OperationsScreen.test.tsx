@@ -14,8 +14,6 @@ import { readStoredRecords } from "../../../dev/testing/readStoredRecords";
 import { relaunchApp, renderApp } from "../../../dev/testing/renderApp";
 import { fillField, pressButton } from "../../../dev/testing/userActions";
 
-jest.useFakeTimers();
-
 const ROUTES = [{ name: "Operations", params: { studyId: "study" } }];
 const STITCH = {
   name: "Stitch",

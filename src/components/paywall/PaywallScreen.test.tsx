@@ -5,8 +5,6 @@ import { pressButtonTwice } from "../../../dev/testing/pressButtonTwice";
 import { relaunchApp, renderApp } from "../../../dev/testing/renderApp";
 import { pressButton } from "../../../dev/testing/userActions";
 
-jest.useFakeTimers();
-
 const LOCKED_BANNER = "Trial ended – timing locked";
 
 function renderPaywall(billingFields = {}, entitlement = buildEntitlement(61)) {

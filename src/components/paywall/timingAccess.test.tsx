@@ -7,8 +7,6 @@ import { relaunchApp, renderApp } from "../../../dev/testing/renderApp";
 import { pressButton } from "../../../dev/testing/userActions";
 import { DAY_MS } from "../../domain/entitlement/createTrialEntitlement";
 
-jest.useFakeTimers();
-
 const LOCKED_BANNER = "Trial ended – timing locked";
 const UNVERIFIED_BANNER = "Subscription not confirmed – timing locked";
 const ELEMENT_PARAMS = { studyId: "study", elementId: "study-operation-1-element-1" };

@@ -7,8 +7,6 @@ import { readStoredRecords } from "../../../dev/testing/readStoredRecords";
 import { renderElementScreen } from "../../../dev/testing/renderElementScreen";
 import { fillField, pressButton } from "../../../dev/testing/userActions";
 
-jest.useFakeTimers();
-
 it("stores consecutive readings in one manual session", async () => {
   const services = await renderElementScreen("Readings", []);
 

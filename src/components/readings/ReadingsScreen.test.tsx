@@ -8,8 +8,6 @@ import { renderElementScreen } from "../../../dev/testing/renderElementScreen";
 import { fillField, pressButton } from "../../../dev/testing/userActions";
 import { DEFAULT_PREFERENCES } from "../../domain/preferences/preferencesSchema";
 
-jest.useFakeTimers();
-
 const VIDEO_SESSION = {
   mode: "video",
   videoLabel: "line3.mp4",

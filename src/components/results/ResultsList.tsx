@@ -36,7 +36,7 @@ export function ResultsList({
   study,
   studyResult,
   rows,
-  scroll: { listProps, scrollToOperation },
+  scroll: { listKey, listProps, scrollToOperation },
   navigation,
 }: ResultsListProps): ReactElement {
   const { t, formatter } = useI18n();
@@ -91,8 +91,7 @@ export function ResultsList({
 
   return (
     <FlashList
-      // The list anchors its first row, so bars inserted above it would move the summary out of view.
-      key={rows[0]?.key}
+      key={listKey}
       {...listProps}
       data={rows}
       renderItem={renderRow}

@@ -5,8 +5,6 @@ import { renderApp } from "../../../dev/testing/renderApp";
 import { pressButton } from "../../../dev/testing/userActions";
 import { DEFAULT_PREFERENCES } from "../../domain/preferences/preferencesSchema";
 
-jest.useFakeTimers();
-
 const OPERATION_X = { name: "X", elements: [{ name: "Cut", readings: [30_000] }] };
 const OPERATION_Y = { name: "Y", elements: [{ name: "Sew", readings: [48_000] }] };
 

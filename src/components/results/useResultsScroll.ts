@@ -10,6 +10,8 @@ const MAX_ANIMATED_ROW_INDEX = 30;
 const DISTANT_OFFSET_RATIO = 2;
 
 export interface ResultsScroll {
+  /** Changes when the list must start again from the summary. */
+  listKey: string;
   listProps: Pick<FlashListProps<ResultRow>, "onLoad" | "onScroll"> & {
     ref: RefObject<FlashListRef<ResultRow> | null>;
   };
@@ -25,6 +27,7 @@ export function useResultsScroll(
   const listRef = useRef<FlashListRef<ResultRow>>(null);
   const isReducedMotion = useReducedMotion();
   const [isFarFromSummary, setIsFarFromSummary] = useState(false);
+  const [resetCount, setResetCount] = useState(0);
 
   const scrollToOperation = useCallback(
     (operationId: string, canAnimate = !isReducedMotion) => {
@@ -38,17 +41,19 @@ export function useResultsScroll(
     [rows, isReducedMotion],
   );
 
-  // Unlike scrollToTop, scrollToIndex suspends the list's anchoring, which can undo part of a long jump.
+  // Remounts the list, because its anchoring can undo part of a long scroll to the top.
   function scrollToSummary(): void {
-    const list = listRef.current;
-    list?.scrollToIndex({ index: 0, viewOffset: -list.getFirstItemOffset() });
+    setResetCount(resetCount + 1);
+    setIsFarFromSummary(false);
   }
 
   return {
+    // The list anchors its first row, so bars inserted above it would move the summary out of view.
+    listKey: `${resetCount}:${rows[0]?.key}`,
     listProps: {
       ref: listRef,
       onLoad: () => {
-        if (initialOperationId) scrollToOperation(initialOperationId, false);
+        if (initialOperationId && resetCount === 0) scrollToOperation(initialOperationId, false);
       },
       onScroll: ({ nativeEvent: { contentOffset, layoutMeasurement } }) =>
         setIsFarFromSummary(contentOffset.y > DISTANT_OFFSET_RATIO * layoutMeasurement.height),

@@ -5,8 +5,6 @@ import { buildStudyTree } from "../../../dev/builders";
 import { relaunchApp, renderApp } from "../../../dev/testing/renderApp";
 import { pressButton } from "../../../dev/testing/userActions";
 
-jest.useFakeTimers();
-
 const STUDY_TREE = buildStudyTree({
   defaultRating: 110,
   operations: [{ elements: [{ readings: [10_000, 12_000] }] }],

@@ -5,8 +5,6 @@ import { readStoredRecords } from "../../../dev/testing/readStoredRecords";
 import { relaunchApp, renderApp } from "../../../dev/testing/renderApp";
 import { fillField, pressButton } from "../../../dev/testing/userActions";
 
-jest.useFakeTimers();
-
 const SAVE_LABEL = "Save and add operations";
 const PHOTO_URI = "photos/sample-bracket.jpg";
 

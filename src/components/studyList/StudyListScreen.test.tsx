@@ -12,8 +12,6 @@ import { readStoredRecords } from "../../../dev/testing/readStoredRecords";
 import { relaunchApp, renderApp } from "../../../dev/testing/renderApp";
 import { fillField, pressButton } from "../../../dev/testing/userActions";
 
-jest.useFakeTimers();
-
 const PHOTO_URI = "photos/sample-shoe.jpg";
 const TIMED_STUDY = buildStudyTree({
   product: "Runner 240",

@@ -5,8 +5,6 @@ import {
   advanceTimers,
   buildLiveTimerRoutes,
   leaveTimer,
-  readStoredReadings,
-  readStoredSessions,
   renderLiveTimer,
   startLiveTimer,
   timeElements,
@@ -15,8 +13,6 @@ import {
 import { readStoredRecords } from "../../../dev/testing/readStoredRecords";
 import { renderApp } from "../../../dev/testing/renderApp";
 import { fillField, pressButton } from "../../../dev/testing/userActions";
-
-beforeEach(() => jest.useFakeTimers());
 
 const RESTORED_OPERATION = {
   sessions: [{ id: "session", state: "paused" }],
@@ -48,7 +44,7 @@ describe("Finish", () => {
     services.clock.advanceTime(3_000);
     await pressButton("Finish");
 
-    expect(readStoredReadings(services)).toMatchObject([{ durationMs: 5_000 }]);
+    expect(await readStoredRecords(services, "readings")).toMatchObject([{ durationMs: 5_000 }]);
     expect(
       screen.getByText("1 reading saved. “B” was unfinished and was not counted."),
     ).toBeOnTheScreen();
@@ -58,7 +54,7 @@ describe("Finish", () => {
     const services = await startLiveTimer(5_000, 1_000);
     await pressButton("Finish");
 
-    expect(readStoredSessions(services)).toMatchObject([
+    expect(await readStoredRecords(services, "sessions")).toMatchObject([
       { state: "finished", endedAt: "2027-01-10T08:15:06.000Z" },
     ]);
     expect(queryTimer()).toBeNull();
@@ -92,7 +88,7 @@ describe("Finish", () => {
 
     await advanceTimers(501);
     expect(screen.getByText("1 reading saved.")).toBeOnTheScreen();
-    expect(readStoredSessions(services)).toMatchObject([{ state: "finished" }]);
+    expect(await readStoredRecords(services, "sessions")).toMatchObject([{ state: "finished" }]);
   });
 
   it("does not say saved when the write fails", async () => {
@@ -110,7 +106,7 @@ describe("Finish", () => {
     await pressButton("Undo");
     await pressButton("Finish");
 
-    expect(readStoredSessions(services)).toEqual([]);
+    expect(await readStoredRecords(services, "sessions")).toEqual([]);
     expect(screen.getByText(/^No readings were taken/)).toBeOnTheScreen();
   });
 });
@@ -127,7 +123,7 @@ describe("leaving", () => {
     const services = await startLiveTimer(1_000, 2_000);
     await leaveTimer("Save readings");
 
-    expect(readStoredSessions(services)).toMatchObject([{ state: "finished" }]);
+    expect(await readStoredRecords(services, "sessions")).toMatchObject([{ state: "finished" }]);
     expect(screen.getByText("2 readings saved.")).toBeOnTheScreen();
   });
 
@@ -135,20 +131,29 @@ describe("leaving", () => {
     const services = await startLiveTimer(1_000, 2_000);
     await leaveTimer("Discard 2 readings");
 
-    expect([...readStoredSessions(services), ...readStoredReadings(services)]).toEqual([]);
+    expect([
+      ...(await readStoredRecords(services, "sessions")),
+      ...(await readStoredRecords(services, "readings")),
+    ]).toEqual([]);
     expect(queryTimer()).toBeNull();
   });
 
   it("reverts only what changed in a resumed session on Discard", async () => {
     const services = await renderLiveTimer(RESTORED_OPERATION, "session");
-    const storedRecords = [readStoredSessions(services), readStoredReadings(services)];
+    const storedRecords = [
+      await readStoredRecords(services, "sessions"),
+      await readStoredRecords(services, "readings"),
+    ];
     await pressButton("Flag last reading as abnormal");
     await touchButton("Resume");
     await timeElements(services, 2_000, 3_000);
     await leaveTimer("Discard 3 changes");
 
-    expect([readStoredSessions(services), readStoredReadings(services)]).toEqual(storedRecords);
-    expect(readStoredReadings(services)).toHaveLength(20);
+    expect([
+      await readStoredRecords(services, "sessions"),
+      await readStoredRecords(services, "readings"),
+    ]).toEqual(storedRecords);
+    expect(await readStoredRecords(services, "readings")).toHaveLength(20);
   });
 
   it("keeps the clock running behind the prompt", async () => {
@@ -158,7 +163,7 @@ describe("leaving", () => {
     await pressButton("Keep timing");
     await timeElements(services, 1_000);
 
-    expect(readStoredReadings(services)[1].durationMs).toBe(5_000);
+    expect((await readStoredRecords(services, "readings"))[1].durationMs).toBe(5_000);
   });
 });
 
@@ -278,6 +283,6 @@ describe("the tap area", () => {
       await act(async () => props[handlerName](buildTouchEvent(pageX)));
     }
 
-    expect(readStoredReadings(services)).toMatchObject([{ durationMs: 1_000 }]);
+    expect(await readStoredRecords(services, "readings")).toMatchObject([{ durationMs: 1_000 }]);
   });
 });

@@ -12,8 +12,6 @@ import {
   performGesture,
 } from "../../../dev/testing/videoTimerActions";
 
-jest.useFakeTimers();
-
 async function adjustReadingB() {
   const services = await openVideoTimer({ marksMs: [1_000, 3_000, 7_000, 9_000] });
   await pressButton(/^B, Cycle 1/);

@@ -12,8 +12,6 @@ import {
   performGesture,
 } from "../../../dev/testing/videoTimerActions";
 
-jest.useFakeTimers();
-
 async function playVideo(services, elapsedMs) {
   await pressButton("Play");
   await advanceTime(services, elapsedMs);

@@ -11,8 +11,6 @@ import {
   renderVideoTimer,
 } from "../../../dev/testing/videoTimerActions";
 
-jest.useFakeTimers();
-
 async function markAfterForwardJump() {
   await pressButton("Forward 5 seconds");
   await touchButton("Mark");
