@@ -1,4 +1,4 @@
-import { buildLargeDataset } from "./largeDataset";
+import { buildLargeDataset, buildLargeStudy } from "./largeDataset";
 import type { Scenario } from "./Scenario";
 import { SAMPLE_STUDIES } from "./sampleStudies";
 import { appStatusScenarios } from "./scenarios/appStatusScenarios";
@@ -14,6 +14,7 @@ const SCENARIOS: Record<string, Scenario> = {
   freshInstall: () => ({}),
   sampleStudies: () => ({ studyTrees: SAMPLE_STUDIES }),
   oneStudy: () => ({ studyTrees: buildLargeDataset(1_000).slice(0, 1) }),
+  largeStudy: () => ({ studyTrees: [buildLargeStudy(10_000)] }),
   largeDataset: () => ({ studyTrees: buildLargeDataset(100_000) }),
   ...appStatusScenarios,
   ...exportScenarios,

@@ -56,3 +56,6 @@ captureSettings("privacy", "trialRunning", ({ t, pressButton }) =>
 captureSettings("terms", "trialRunning", ({ t, pressButton }) =>
   pressButton(t("legal.terms.title")),
 );
+
+captureState("study-list-trial-ended", "trialEnded");
+captureState("study-list-subscribed", "subscribed");

@@ -1,12 +1,8 @@
-import { useIsFocused } from "@react-navigation/native";
-import { useSyncExternalStore } from "react";
+import { useNavigation } from "@react-navigation/native";
+import { useCallback, useSyncExternalStore } from "react";
 
 import { useAppStore } from "../../store/appStoreContext";
 import type { AppState } from "../../store/appStoreTypes";
-
-function skipSubscription(): () => void {
-  return () => {};
-}
 
 /**
  * Like `useAppState`, but a screen that another screen covers is not re-rendered until it regains
@@ -14,6 +10,19 @@ function skipSubscription(): () => void {
  */
 export function useFocusedAppState<Value>(selector: (state: AppState) => Value): Value {
   const store = useAppStore();
-  const subscribe = useIsFocused() ? store.subscribe : skipSubscription;
+  const navigation = useNavigation();
+  const subscribe = useCallback(
+    (handleChange: () => void) => {
+      const removeFocusListener = navigation.addListener("focus", handleChange);
+      const removeStoreListener = store.subscribe(() => {
+        if (navigation.isFocused()) handleChange();
+      });
+      return () => {
+        removeFocusListener();
+        removeStoreListener();
+      };
+    },
+    [store, navigation],
+  );
   return useSyncExternalStore(subscribe, () => selector(store.getState()));
 }
