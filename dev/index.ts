@@ -1,4 +1,5 @@
 import "../src/theme/tailwind.css";
+import "./preview.css";
 
 import { registerRootComponent } from "expo";
 import { type ComponentProps, createElement } from "react";

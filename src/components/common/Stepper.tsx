@@ -2,7 +2,7 @@ import { clsx } from "clsx";
 import MinusIcon from "lucide-react-native/icons/minus";
 import PlusIcon from "lucide-react-native/icons/plus";
 import type { ReactElement, ReactNode, Ref } from "react";
-import { type TextInput, useWindowDimensions, View } from "react-native";
+import { type TextInput, type TextStyle, useWindowDimensions, View } from "react-native";
 
 import { parseDecimal } from "../../domain/numbers/parseDecimal";
 import { parseWholeNumber } from "../../domain/numbers/parseWholeNumber";
@@ -14,6 +14,8 @@ import { IconButton } from "./IconButton";
 import { useI18n } from "./useI18n";
 
 const CHARACTER_WIDTH = 11;
+const MAX_CHARACTER_COUNT = 6;
+const MIN_TOUCH_WIDTH = 44;
 /** With less room than this for the label, the control moves below it. */
 const MIN_LABEL_WIDTH = 100;
 
@@ -30,6 +32,13 @@ interface StepperProps {
   inheritedValue?: number;
   error?: string;
   ref?: Ref<TextInput>;
+}
+
+/** Fits the input to `text`. A negative margin keeps a short number tappable without moving the "%". */
+function getInputSize(text: string, fontScale: number): TextStyle {
+  const textWidth = (Math.min(text.length, MAX_CHARACTER_COUNT) * CHARACTER_WIDTH + 2) * fontScale;
+  const width = Math.max(textWidth, MIN_TOUCH_WIDTH);
+  return { width, marginHorizontal: (textWidth - width) / 2 };
 }
 
 /** A card row with a number that can be stepped or typed. */
@@ -50,7 +59,6 @@ export function Stepper({
   const parsedValue = kind === "percent" ? parseDecimal(value) : parseWholeNumber(value);
   const currentValue = parsedValue ?? inheritedValue ?? range.min;
   const placeholder = inheritedValue === undefined ? "" : formatter.formatNumber(inheritedValue);
-  const characterCount = Math.min(Math.max((value || placeholder).length, 1), 6);
 
   function stepValue(offset: number): void {
     onChangeText(
@@ -93,9 +101,8 @@ export function Stepper({
               value={value}
               placeholder={placeholder}
               onChangeText={onChangeText}
-              hitSlop={{ left: 16, right: 16 }}
               className="h-11 p-0 text-center"
-              style={[TABULAR_STYLE, { width: (characterCount * CHARACTER_WIDTH + 2) * fontScale }]}
+              style={[TABULAR_STYLE, getInputSize(value || placeholder, fontScale)]}
             />
             {kind === "percent" && !value.includes("%") && (
               <AppText
