@@ -51,10 +51,17 @@ export function findOutliers(readings: readonly Reading[]): Reading[] {
   if (durationsMs.length < MIN_JUDGED_READING_COUNT) return [];
 
   const medianMs = calculateMedian(durationsMs);
+  const minOutlierDeviationMs = medianMs / 4;
+  const largestDeviationMs = Math.max(
+    medianMs - (durationsMs[0] ?? 0),
+    (durationsMs[durationsMs.length - 1] ?? 0) - medianMs,
+  );
+  if (largestDeviationMs <= minOutlierDeviationMs) return [];
+
   // Integer constants keep a reading that lies exactly on the limit from being suggested.
   const maxDeviationMs = Math.max(
     (35_000 * calculateMedianDeviation(durationsMs, medianMs)) / 6_745,
-    medianMs / 4,
+    minOutlierDeviationMs,
   );
   const minMs = medianMs - maxDeviationMs;
   const maxMs = medianMs + maxDeviationMs;
