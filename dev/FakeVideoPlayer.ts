@@ -122,6 +122,10 @@ export class FakeVideoPlayer implements VideoPlayer {
     this.updateIsPlaying();
   }
 
+  emitEvent(event: VideoPlayerEvent): void {
+    for (const listener of this.listeners) listener(event);
+  }
+
   private setPlayRequested(isPlayRequested: boolean): void {
     this.assertNotReleased();
     this.isPlayRequested = isPlayRequested;
@@ -133,10 +137,6 @@ export class FakeVideoPlayer implements VideoPlayer {
     if (isPlaying === this.isPlaying) return;
     this.isPlaying = isPlaying;
     this.emitEvent({ type: "playingChange", isPlaying });
-  }
-
-  private emitEvent(event: VideoPlayerEvent): void {
-    for (const listener of this.listeners) listener(event);
   }
 
   private assertNotReleased(): void {

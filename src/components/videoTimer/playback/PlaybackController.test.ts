@@ -108,6 +108,17 @@ describe("seeking", () => {
 
     expect(getState().isPlaying).toBe(true);
   });
+
+  it("ends paused when the start of playback is reported after a pause", async () => {
+    const { controller, player, getState } = await loadVideo();
+    controller.play();
+    controller.pause();
+
+    player.emitEvent({ type: "playingChange", isPlaying: true });
+    player.emitEvent({ type: "playingChange", isPlaying: false });
+
+    expect(getState().isPlaying).toBe(false);
+  });
 });
 
 describe("frame steps", () => {

@@ -16,6 +16,7 @@ export class PlaybackController {
   private frameStepRun: { originMs: number; frameCount: number } | null = null;
   private replayEndMs: number | null = null;
   private isBuffering = false;
+  private isPlayRequested = false;
   private isReleased = false;
 
   constructor(
@@ -55,6 +56,7 @@ export class PlaybackController {
   pauseAt(positionMs: number): void {
     // Unconditional: at the end of a video, Android reports a stop but resumes after a seek.
     this.player.pause();
+    this.isPlayRequested = false;
     this.store.setState({ isPlaying: false });
     this.seekTo(positionMs);
   }
@@ -76,6 +78,7 @@ export class PlaybackController {
     if (this.readPositionMs() >= durationMs) this.seekTo(0);
     if (this.pendingSeek) this.pendingSeek.playStartMs = this.clock.getMonotonicMs();
     this.frameStepRun = null;
+    this.isPlayRequested = true;
     this.store.setState({ isPlaying: true });
     this.player.setPlaybackRate(playbackRate);
     this.player.play();
@@ -140,8 +143,8 @@ export class PlaybackController {
         this.updateMetadata();
         break;
       case "playingChange":
-        // The system also pauses the player: for a call, or in the background.
-        if (event.isPlaying || !this.isBuffering) {
+        // A stop to buffer is not a pause. A stop by the system, for a call or in the background, is.
+        if (event.isPlaying || !(this.isBuffering && this.isPlayRequested)) {
           this.store.setState({ isPlaying: event.isPlaying });
         }
         break;
