@@ -11,21 +11,7 @@ import { FakeBilling } from "./FakeBilling";
 import { FakeHaptics } from "./FakeHaptics";
 import { FakeKeepAwake } from "./FakeKeepAwake";
 
-/** expo-video's web player leaves the promise of `play()` unhandled, and an early pause rejects it. */
-function ignoreInterruptedPlayback(): void {
-  window.addEventListener(
-    "unhandledrejection",
-    (event) => {
-      if (event.reason?.name !== "AbortError") return;
-      event.preventDefault();
-      event.stopImmediatePropagation();
-    },
-    { capture: true },
-  );
-}
-
 function createBrowserServices(): Partial<Services> {
-  ignoreInterruptedPlayback();
   return {
     haptics: new FakeHaptics(),
     keepAwake: new FakeKeepAwake(),
